@@ -1,0 +1,43 @@
+// Records which version of each scene was last rendered. Each scene file has its own hash file,
+// so processes that render different scene files can run concurrently.
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import type { Scene } from '../sceneSchema';
+import { DEFAULT_OUTPUT_DIRECTORY, getOutputPaths } from './outputPaths';
+import { computeSceneHash } from './sceneHash';
+
+const hashesSchema = z.record(z.string(), z.string());
+
+export class HashFile {
+  private readonly filePath: string;
+
+  constructor(
+    sceneFilePath: string,
+    private readonly outputDirectory: string,
+  ) {
+    const { dir: sceneDirectory, name } = path.parse(sceneFilePath);
+    // The committed hashes describe the default output directory; any other directory has its own.
+    const isDefaultOutput = path.resolve(outputDirectory) === DEFAULT_OUTPUT_DIRECTORY;
+    this.filePath = path.join(isDefaultOutput ? sceneDirectory : outputDirectory, `${name}.hashes`);
+  }
+
+  isUpToDate(scene: Scene): boolean {
+    return (
+      this.readHashes()[scene.name] === computeSceneHash(scene) &&
+      getOutputPaths(scene, this.outputDirectory).every((outputPath) => existsSync(outputPath))
+    );
+  }
+
+  recordScene(scene: Scene): void {
+    const hashes = { ...this.readHashes(), [scene.name]: computeSceneHash(scene) };
+    const sortedNames = Object.keys(hashes).sort();
+    mkdirSync(path.dirname(this.filePath), { recursive: true });
+    writeFileSync(this.filePath, `${JSON.stringify(hashes, sortedNames, 2)}\n`);
+  }
+
+  private readHashes(): Record<string, string> {
+    if (!existsSync(this.filePath)) return {};
+    return hashesSchema.parse(JSON.parse(readFileSync(this.filePath, 'utf8')));
+  }
+}
