@@ -1,3 +1,4 @@
+import { createOwnershipEmitter } from '@/lib/billing/ownershipEmitter';
 import {
   FULL_UNLOCK_PRODUCT_ID,
   type Billing,
@@ -34,7 +35,6 @@ const DEFAULT_SCRIPT: FakeBillingScript = {
 /** Returns a `Billing` whose results come from `script` instead of a store. */
 export function createFakeBilling(script: Partial<FakeBillingScript> = {}): FakeBilling {
   let currentScript: FakeBillingScript = { ...DEFAULT_SCRIPT, ...script };
-  const listeners = new Set<(ownership: Ownership) => void>();
 
   async function readScriptAfterDelay(): Promise<FakeBillingScript> {
     if (currentScript.delayMilliseconds > 0) {
@@ -44,6 +44,7 @@ export function createFakeBilling(script: Partial<FakeBillingScript> = {}): Fake
   }
 
   return {
+    ...createOwnershipEmitter(),
     async getProduct() {
       const { displayPrice } = await readScriptAfterDelay();
       return displayPrice === null ? null : { productId: FULL_UNLOCK_PRODUCT_ID, displayPrice };
@@ -51,17 +52,8 @@ export function createFakeBilling(script: Partial<FakeBillingScript> = {}): Fake
     buy: async () => (await readScriptAfterDelay()).buyResult,
     restore: async () => (await readScriptAfterDelay()).restoreResult,
     checkOwnership: async () => (await readScriptAfterDelay()).ownership,
-    subscribeToOwnership(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
     updateScript(changes) {
       currentScript = { ...currentScript, ...changes };
-    },
-    emitOwnership(ownership) {
-      listeners.forEach((listener) => listener(ownership));
     },
   };
 }
