@@ -1,0 +1,41 @@
+import path from 'node:path';
+
+import { checkAutolinking } from './autolinking';
+import { checkBundle, formatMegabytes, readBundles } from './bundles';
+import { checkPrebuild } from './prebuild';
+
+/** Returns one message for each violation. */
+type Check = () => string[] | Promise<string[]>;
+
+const projectDirectory = path.resolve(__dirname, '../..');
+
+function checkExport(): string[] {
+  const bundles = readBundles(path.join(projectDirectory, 'dist'));
+  for (const { platform, byteCount } of bundles) {
+    console.log(`${platform} bytecode: ${formatMegabytes(byteCount)}`);
+  }
+  return bundles.flatMap(checkBundle);
+}
+
+async function collectViolations(check: Check): Promise<string[]> {
+  try {
+    return await check();
+  } catch (error) {
+    return [error instanceof Error ? error.message : String(error)];
+  }
+}
+
+async function runChecks(checksByName: Record<string, Check>): Promise<void> {
+  for (const [name, check] of Object.entries(checksByName)) {
+    const violations = await collectViolations(check);
+    console.log(`${violations.length === 0 ? 'PASS' : 'FAIL'} ${name}`);
+    violations.forEach((violation) => console.log(`  ${violation}`));
+    if (violations.length > 0) process.exitCode = 1;
+  }
+}
+
+void runChecks({
+  'Production export': checkExport,
+  Autolinking: () => checkAutolinking(projectDirectory),
+  'Native privacy settings': () => checkPrebuild(projectDirectory),
+});
