@@ -1,0 +1,35 @@
+import { SKILLS, type Skill } from '@/lib/content/constants';
+import type { ContentBank, EyesFacesItem, OutLoudItem, ScoredItem } from '@/lib/content/schema';
+
+export type Item = ScoredItem | EyesFacesItem | OutLoudItem;
+
+export const TEXT_SKILLS: readonly Skill[] = SKILLS.filter((skill) => skill !== 'bodyCues');
+/** Skills whose options interpret a scene. The options of `outLoudPractice` are replies. */
+export const INTERPRETATION_SKILLS: readonly Skill[] = SKILLS.filter(
+  (skill) => skill !== 'outLoudPractice',
+);
+
+export function getAllItems(bank: ContentBank): Item[] {
+  return [...bank.scoredItems, ...bank.eyesFacesItems, ...bank.outLoudItems];
+}
+
+export function getSkillItems(bank: ContentBank, skill: Skill): ScoredItem[] {
+  return bank.scoredItems.filter((item) => item.skill === skill);
+}
+
+export function isTextItem(item: Item): boolean {
+  return item.mediaType === 'none';
+}
+
+export function getMediaAssets(item: ScoredItem | EyesFacesItem): string[] {
+  return [item.mediaAsset, item.mediaAssetB].filter((asset) => asset !== undefined);
+}
+
+export function isVideoAsset(asset: string): boolean {
+  return asset.endsWith('.mp4');
+}
+
+/** Returns a key that is equal only for the items of one variant group. */
+export function getVariantKey(item: { id: string; variantGroupId?: string }): string {
+  return item.variantGroupId ?? item.id;
+}

@@ -1,0 +1,17 @@
+export function getSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Returns NaN when `values` is empty, so that no comparison with a limit holds. */
+export function getMean(values: readonly number[]): number {
+  return getSum(values) / values.length;
+}
+
+/** Returns the percentage of `values` that satisfy `predicate`, or NaN when `values` is empty. */
+export function getPercentage<T>(values: readonly T[], predicate: (value: T) => boolean): number {
+  return (100 * values.filter(predicate).length) / values.length;
+}
+
+export function formatPercentage(percentage: number): string {
+  return Number.isNaN(percentage) ? 'n/a' : `${percentage.toFixed(1)}%`;
+}
