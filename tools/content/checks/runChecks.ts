@@ -1,0 +1,61 @@
+import type { ContentBank } from '@/lib/content/schema';
+
+import type { FileSizes } from '../files';
+import type { Violation } from '../violation';
+import { checkAudienceCounts } from './audienceCounts';
+import { checkBannedPhrases } from './bannedPhrases';
+import { checkChatShare } from './chatShare';
+import { checkCueReferences } from './cueReferences';
+import { checkErrorTypes } from './errorTypes';
+import { checkEvidence } from './evidence';
+import { checkEyesFacesOptions, checkEyesFacesVariety } from './eyesFaces';
+import { checkGlossary } from './glossary';
+import { checkHeuristics } from './heuristics';
+import { checkItemCounts, checkVideoCounts } from './itemCounts';
+import { checkKindShares } from './kindShares';
+import { checkMediaBudgets } from './mediaBudgets';
+import { checkMediaFiles } from './mediaFiles';
+import { checkNearDuplicates } from './nearDuplicates';
+import { checkNullSignals } from './nullSignals';
+import { checkOptions } from './options';
+import { checkPaths } from './paths';
+import { checkSides } from './sides';
+import { checkStories } from './stories';
+import { checkUniqueIds } from './uniqueIds';
+import { checkVariantGroups, checkVariantCoverage } from './variantGroups';
+import { checkExplanationLengths, checkSceneLengths } from './wordCounts';
+
+const BANK_CHECKS: readonly ((bank: ContentBank) => Violation[])[] = [
+  checkUniqueIds,
+  checkOptions,
+  checkErrorTypes,
+  checkSides,
+  checkEvidence,
+  checkCueReferences,
+  checkVariantGroups,
+  checkExplanationLengths,
+  checkSceneLengths,
+  checkBannedPhrases,
+  checkNearDuplicates,
+  checkEyesFacesOptions,
+  checkPaths,
+  checkStories,
+  checkVariantCoverage,
+  checkNullSignals,
+  checkKindShares,
+  checkChatShare,
+  checkHeuristics,
+  checkItemCounts,
+  checkVideoCounts,
+  checkAudienceCounts,
+  checkEyesFacesVariety,
+  checkGlossary,
+];
+
+export function runChecks(bank: ContentBank, mediaSizes: FileSizes): Violation[] {
+  return [
+    ...BANK_CHECKS.flatMap((check) => check(bank)),
+    ...checkMediaFiles(bank, mediaSizes),
+    ...checkMediaBudgets(mediaSizes),
+  ];
+}
