@@ -1,0 +1,63 @@
+import type { Skill } from './constants';
+import type { GlossaryEntry } from './schema';
+
+export type GlossarySearch = (query: string, skill: Skill | null) => GlossaryEntry[];
+
+interface IndexedEntry {
+  entry: GlossaryEntry;
+  termText: string;
+  phraseText: string;
+  fullText: string;
+}
+
+/**
+ * Removes case, accents, apostrophes and punctuation. Every word is preceded by one space, so a
+ * substring test between two normalized texts matches only at the start of a word.
+ */
+function normalizeText(text: string): string {
+  const words = text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'‘’ʼ`´]|\ufe0f/g, '')
+    .replace(/[\ud800-\udbff][\udc00-\udfff]|[\u2600-\u27bf]/g, ' $& ')
+    .replace(/[\s!-/:-@“”„«»…–—¿¡]+/g, ' ')
+    .trim();
+  return ` ${words}`;
+}
+
+function indexEntry(entry: GlossaryEntry): IndexedEntry {
+  const termText = normalizeText(entry.term);
+  const phraseText = normalizeText([...entry.examplePhrases, ...entry.searchTerms].join(' '));
+  const meaningText = normalizeText([entry.summary, ...entry.meanings].join(' '));
+  return { entry, termText, phraseText, fullText: termText + phraseText + meaningText };
+}
+
+/** Emoji are searched for on their own, and ignored when the query also has words. */
+function getQueryWords(query: string): string[] {
+  const tokens = normalizeText(query).match(/ \S+/g) ?? [];
+  const words = tokens.filter((token) => !/[\u200d\u2600-\u27bf\ud800-\udbff]/.test(token));
+  return words.length > 0 ? words : tokens;
+}
+
+/** Results contain every query word. Term matches come first, then phrase matches, each A to Z. */
+export function createGlossarySearch(entries: readonly GlossaryEntry[]): GlossarySearch {
+  const indexedEntries = entries
+    .map(indexEntry)
+    .sort((first, second) => (first.termText < second.termText ? -1 : 1));
+
+  return (query, skill) => {
+    const queryWords = getQueryWords(query);
+    const queryText = queryWords.join('');
+
+    function getRank({ termText, phraseText }: IndexedEntry): number {
+      if (termText.includes(queryText)) return 0;
+      return phraseText.includes(queryText) ? 1 : 2;
+    }
+
+    return indexedEntries
+      .filter(({ entry }) => skill === null || entry.skill === skill)
+      .filter(({ fullText }) => queryWords.every((word) => fullText.includes(word)))
+      .sort((first, second) => getRank(first) - getRank(second))
+      .map(({ entry }) => entry);
+  };
+}
