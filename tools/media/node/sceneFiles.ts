@@ -1,5 +1,5 @@
 // Finds and reads scene files.
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseScenes, type Scene } from '../sceneSchema';
 
@@ -11,6 +11,7 @@ export interface SceneEntry {
 }
 
 export function findSceneFiles(): string[] {
+  if (!existsSync(SCENE_DIRECTORY)) return [];
   return readdirSync(SCENE_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter((relativePath) => relativePath.endsWith('.json'))
     .sort()

@@ -5,13 +5,15 @@ import { EXPRESSIONS } from '../presets/expressions';
 import { FRAMINGS } from '../presets/framings';
 import { getPersonTraits } from '../presets/personTraits';
 import { POSES } from '../presets/poses';
+import { HAND_SHAPES } from '../presets/poses/handShapes';
+import { COUNTER_HEIGHT_CM, SEAT_HEIGHT_CM, TABLE_HEIGHT_CM } from '../presets/props';
 import type { Scene } from '../sceneSchema';
 
 /** Increment after a code change that alters every output, such as the lighting. */
 const RENDERER_VERSION = 1;
 const HASH_LENGTH = 16;
-/** The expression, pose and blink that apply without being named in a scene. */
-const IMPLICIT_PRESET_NAMES = ['neutral', 'relaxed', 'AU45'];
+/** The expression, poses and blink that apply without being named in a scene. */
+const IMPLICIT_PRESET_NAMES = ['neutral', 'relaxed', 'handsOnLap', 'AU45'];
 
 /** Returns every string and object key in `value`, at any depth. */
 function collectNames(value: unknown): string[] {
@@ -27,6 +29,7 @@ function selectPresets(presets: object, names: string[]): [string, unknown][] {
 export function computeSceneHash(scene: Scene): string {
   const names = [...IMPLICIT_PRESET_NAMES, ...collectNames(scene)];
   const expressions = selectPresets(EXPRESSIONS, names);
+  const poses = selectPresets(POSES, names);
   const actionUnitNames = [...names, ...collectNames(expressions)].map((name) =>
     name.replace(/[LR]$/, ''),
   );
@@ -35,7 +38,9 @@ export function computeSceneHash(scene: Scene): string {
     scene,
     expressions,
     selectPresets(ACTION_UNITS, actionUnitNames),
-    selectPresets(POSES, names),
+    poses,
+    selectPresets(HAND_SHAPES, collectNames(poses)),
+    [COUNTER_HEIGHT_CM, SEAT_HEIGHT_CM, TABLE_HEIGHT_CM],
     selectPresets(FRAMINGS, names),
     scene.people.map(({ id }) => getPersonTraits(id)),
   ];

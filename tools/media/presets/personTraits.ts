@@ -11,11 +11,11 @@ export interface PersonTraits {
 
 /**
  * A wide or flat mouth needs more smileLift, and full lips less smileOpen. Narrow eyes close with
- * the full AU6. Corrective shapes are sized for adults, so the children's gains are lower.
+ * the full AU6 or AU41. Corrective shapes are sized for adults, so the children's gains are lower.
  */
 const GAINS_BY_ID: Record<string, Weights> = {
   Business_Female_01: { smileLift: 1.1, smileOpen: 0.9 },
-  Business_Male_02: { smileLift: 1.1, AU6: 0.75 },
+  Business_Male_02: { AU41: 0.6, smileLift: 1.1, AU6: 0.75 },
   Business_Male_05: { smileLift: 1.25 },
   Female_Adult_01: { smileLift: 0.95 },
   Female_Adult_02: { smileLift: 0.95 },
@@ -24,7 +24,7 @@ const GAINS_BY_ID: Record<string, Weights> = {
   Female_Adult_11: { smileLift: 1.1, AU6: 0.85, smileOpen: 0.9 },
   Female_Adult_12: { smileLift: 1.1, smileOpen: 0.85 },
   Female_Adult_17: { smileOpen: 0.9 },
-  Female_Child_01: { AU6: 0.6, AU12: 0.72, smileLift: 1.2, smileOpen: 0.8 },
+  Female_Child_01: { AU41: 0.6, AU6: 0.6, AU12: 0.72, smileLift: 1.2, smileOpen: 0.8 },
   Female_Child_02: { AU6: 0.7, AU12: 0.75, smileLift: 1.35, smileOpen: 0.75 },
   Male_Adult_03: { smileLift: 1.2, AU6: 0.9 },
   Male_Adult_04: { smileLift: 1.25, AU6: 0.85 },
@@ -34,7 +34,7 @@ const GAINS_BY_ID: Record<string, Weights> = {
   Male_Adult_15: { smileLift: 1.15 },
   Male_Adult_20: { smileLift: 1.1 },
   Male_Child_01: { AU6: 0.65, AU12: 0.72, smileLift: 1.15, smileOpen: 0.8 },
-  Male_Child_02: { AU6: 0.7, AU12: 0.75, smileLift: 1.5, smileOpen: 0.75 },
+  Male_Child_02: { AU41: 0.5, AU6: 0.7, AU12: 0.75, smileLift: 1.5, smileOpen: 0.75 },
   Medical_Female_02: { smileLift: 1.3, smileStretch: 0.9, cheekBulge: 0.5 },
   Medical_Male_01: { smileLift: 1.25, AU6: 0.85 },
   Pilot_Male_01: { smileLift: 1.15, AU6: 0.85 },
