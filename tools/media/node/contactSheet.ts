@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
 import type { Scene } from '../sceneSchema';
 import { getMediaPath } from './outputPaths';
 import { getFrameCount } from './renderScene';

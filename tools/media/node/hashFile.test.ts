@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
 import { getElement } from '../page/lookup';
 import { parseScenes } from '../sceneSchema';
 import { HashFile } from './hashFile';

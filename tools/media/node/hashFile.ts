@@ -2,7 +2,9 @@
 // so processes that render different scene files can run concurrently.
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { z } from 'zod';
+
 import type { Scene } from '../sceneSchema';
 import { DEFAULT_OUTPUT_DIRECTORY, getOutputPaths } from './outputPaths';
 import { computeSceneHash } from './sceneHash';

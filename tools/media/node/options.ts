@@ -2,6 +2,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+
 import { DEFAULT_OUTPUT_DIRECTORY } from './outputPaths';
 import { isRasterizer, RASTERIZER_NAMES, type Rasterizer } from './rasterizers';
 

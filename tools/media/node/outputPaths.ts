@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import type { Scene } from '../sceneSchema';
 
 export const DEFAULT_OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../assets/media');

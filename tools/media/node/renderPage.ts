@@ -1,7 +1,9 @@
 // Bundles page/ and runs it in headless Chromium.
 import path from 'node:path';
+
 import { build } from 'esbuild';
 import { chromium } from 'playwright-core';
+
 import { findChromium } from '../../shared/findChromium';
 import type { Scene } from '../sceneSchema';
 import { CHROMIUM_ARGUMENTS_BY_RASTERIZER, type Rasterizer } from './rasterizers';

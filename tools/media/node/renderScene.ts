@@ -1,6 +1,7 @@
 // Renders one scene to its output files.
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+
 import type { Scene } from '../sceneSchema';
 import { encodeStill, encodeVideo } from './encode';
 import { getMediaPath, getPosterPath } from './outputPaths';

@@ -1,6 +1,7 @@
 // Finds and reads scene files.
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
 import { parseScenes, type Scene } from '../sceneSchema';
 
 const SCENE_DIRECTORY = path.resolve(__dirname, '../scenes');

@@ -1,5 +1,6 @@
 // Hashes a scene together with the presets that it uses.
 import { createHash } from 'node:crypto';
+
 import { ACTION_UNITS } from '../presets/actionUnits';
 import { EXPRESSIONS } from '../presets/expressions';
 import { FRAMINGS } from '../presets/framings';

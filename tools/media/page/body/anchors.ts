@@ -1,10 +1,11 @@
 // Locates the points that a hand can touch. They are measured per person, clothing included.
 import { Ray, Vector3, type Quaternion } from 'three';
+
 import type { AnchorName, BodyAnchorName } from '../../presets/poses/types';
 import { COUNTER_HEIGHT_CM, TABLE_HEIGHT_CM } from '../../presets/props';
 import { SIDE_SIGNS, X_AXIS, type Side } from '../math';
-import { getDominantBoneName, type ControlMesh } from '../mesh/controlMesh';
 import type { Rig } from './rig';
+import { getDominantBoneName, type ControlMesh } from '../mesh/controlMesh';
 
 const FORWARD = new Vector3(0, 0, 1);
 const BACKWARD = new Vector3(0, 0, -1);

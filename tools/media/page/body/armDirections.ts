@@ -1,5 +1,6 @@
 // Resolves each kind of arm pose to the world directions of the arm's segments.
 import { MathUtils, Vector3, type Quaternion, type Vector3Tuple } from 'three';
+
 import type { AnchoredArmPose, ArmPose } from '../../presets/poses/types';
 import { SIDE_SIGNS, type Side } from '../math';
 import type { Person } from '../person';

@@ -1,5 +1,6 @@
 // Shapes the fingers. In a hand bone's space, +X is along the fingers and +Y is out of the palm.
 import { Euler, MathUtils, Vector3, type Vector3Tuple } from 'three';
+
 import type { HandShape } from '../../presets/poses/handShapes';
 import { SIDE_SIGNS, type Side } from '../math';
 import type { Rig } from './rig';

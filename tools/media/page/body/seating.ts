@@ -1,5 +1,6 @@
 // Bends the legs of a standing rig into a seated position, so any clip or pose works on a chair.
 import { Vector3 } from 'three';
+
 import { SEAT_HEIGHT_CM } from '../../presets/props';
 import { SIDE_SIGNS, SIDES } from '../math';
 import type { Rig } from './rig';

@@ -1,7 +1,7 @@
 // Creates a prop by name, in centimetres and resting on y = 0.
 import { Box3, Group, Vector3, type Object3D, type Vector3Tuple } from 'three';
 import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
-import { TABLE_HEIGHT_CM, type PropName } from '../../presets/props';
+
 import {
   createCard,
   createCounter,
@@ -12,6 +12,7 @@ import {
   createPhone,
   createTicket,
 } from './proceduralProps';
+import { TABLE_HEIGHT_CM, type PropName } from '../../presets/props';
 
 /** Loads props/<fileStem>.glb and scales its bounding box to `sizeCm`. */
 async function loadModel(fileStem: string, sizeCm: Vector3Tuple): Promise<Object3D> {

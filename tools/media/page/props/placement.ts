@@ -1,5 +1,6 @@
 // Positions props in the scene, under a seated person and in a hand.
 import { Group, MathUtils, type Object3D, type Vector3Tuple } from 'three';
+
 import { getPose } from '../../presets/poses';
 import type { HeldPropName, PropName } from '../../presets/props';
 import type { ScenePerson, SceneProp } from '../../sceneSchema';

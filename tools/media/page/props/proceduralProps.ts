@@ -8,6 +8,7 @@ import {
   type Vector3Tuple,
 } from 'three';
 import { RoundedBoxGeometry } from 'three/addons/geometries/RoundedBoxGeometry.js';
+
 import { COUNTER_HEIGHT_CM } from '../../presets/props';
 
 const PAPER_COLOR = '#ece8df';

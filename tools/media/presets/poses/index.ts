@@ -1,4 +1,5 @@
 import type { Vector3Tuple } from 'three';
+
 import { CONTACT_POSES } from './contactPoses';
 import { GESTURES } from './gestures';
 import { HOLDING_POSES } from './holdingPoses';

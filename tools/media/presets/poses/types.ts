@@ -1,4 +1,5 @@
 import type { Vector3Tuple } from 'three';
+
 import type { HeldPropName } from '../props';
 import type { HandShapeName } from './handShapes';
 
