@@ -39,7 +39,7 @@ export const PATH_ICONS = [
   'venetian-mask',
   'users',
   'message-circle',
-  'laugh',
+  'drama',
   'handshake',
   'shield',
   'compass',
@@ -50,3 +50,6 @@ export const PATH_ICONS = [
   'scan-face',
 ] as const;
 export type PathIcon = (typeof PATH_ICONS)[number];
+
+/** The `speaker` of the learner's own lines in a scene. */
+export const LEARNER_SPEAKER = 'You';

@@ -1,10 +1,10 @@
 import { upsertRecord } from '../arrays';
 import type { Option, ScoredItem } from '../content/schema';
 import { toLocalDate } from '../dates';
-import type { Attempt, PracticeRecords, Profile, SkillProgress } from '../storage/records';
 import { countsTowardsLevel, CREDIT_WINDOW_SIZE, getSkillProgress } from './levels';
 import { updateSchedule } from './schedule';
 import { findAnswer, findOpenSession } from './sessions';
+import type { Attempt, PracticeRecords, Profile, SkillProgress } from '../storage/records';
 
 const XP_PER_CREDIT = 10;
 const MAX_STORED_ATTEMPT_COUNT = 1000;

@@ -1,10 +1,10 @@
 import { updateRecords, upsertRecord } from '../arrays';
 import { toLocalDate } from '../dates';
-import type { Profile, Session } from '../storage/records';
 import { applyLevelUp } from './levels';
 import { markStepCompleted } from './paths';
 import { closeSession, findOpenSession, getUnansweredItemIds } from './sessions';
 import { updateStreak } from './streak';
+import type { Profile, Session } from '../storage/records';
 
 /** Returns the changed records: none unless a session is open and fully answered. */
 export function applySessionFinish(profile: Profile, now: Date): Partial<Profile> {

@@ -1,16 +1,16 @@
 import { groupByKey } from '../arrays';
-import type { Catalog } from '../content/catalog';
-import type { Level, Skill } from '../content/constants';
-import type { ScoredItem } from '../content/schema';
-import type { LocalDate } from '../dates';
-import { shuffleArray, type RandomSource } from '../random';
-import type { Profile, SessionSource } from '../storage/records';
 import { canAccessContent, createEligibilityPredicate } from './access';
 import { fillSession, type SkillPool } from './fillSession';
 import { getMeanCredit, getPracticeLevel, getSkillProgress } from './levels';
 import { getStepItems } from './paths';
 import { indexSchedules } from './schedule';
 import { selectReviews } from './selectReviews';
+import type { Catalog } from '../content/catalog';
+import type { Level, Skill } from '../content/constants';
+import type { ScoredItem } from '../content/schema';
+import type { LocalDate } from '../dates';
+import { shuffleArray, type RandomSource } from '../random';
+import type { Profile, SessionSource } from '../storage/records';
 
 const CUE_SESSION_ITEM_COUNT = 4;
 /** Keeps a skill whose mean credit is 1 in the draw. */

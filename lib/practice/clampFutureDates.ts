@@ -1,7 +1,7 @@
 import { updateRecords } from '../arrays';
 import { addLocalDays, toLocalDate, type LocalDate } from '../dates';
-import type { Profile, ReviewSchedule, Session } from '../storage/records';
 import { getDueDate } from './schedule';
+import type { Profile, ReviewSchedule, Session } from '../storage/records';
 
 /** Travel between time zones can move the local date back by up to two days. */
 const TOLERANCE_DAYS = 2;

@@ -1,6 +1,6 @@
-import type { Session } from '../storage/records';
 import { buildSession, type BuildContext } from './buildSession';
 import { findOpenSession, getUnansweredItemIds } from './sessions';
+import type { Session } from '../storage/records';
 
 /** `reviewCount` covers the offered session only, never the whole backlog. */
 export type DailyStatus = { reviewCount: number } & (

@@ -1,10 +1,10 @@
 import { sumValues } from '../arrays';
+import { canAccessContent, FREE_LEVEL } from './access';
+import type { SchedulesByItemId } from './schedule';
 import { LEVELS, type Level, type Skill } from '../content/constants';
 import type { ScoredItem } from '../content/schema';
 import { addLocalDays, type LocalDate } from '../dates';
 import type { Entitlement, ReviewSchedule, SkillProgress } from '../storage/records';
-import { canAccessContent, FREE_LEVEL } from './access';
-import type { SchedulesByItemId } from './schedule';
 
 export const CREDIT_WINDOW_SIZE = 20;
 export const LEVEL_UP_MEAN_CREDIT = 0.8;

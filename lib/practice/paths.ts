@@ -1,9 +1,9 @@
+import { createEligibilityPredicate, type EligibilityRecords } from './access';
 import { isForAudience } from '../content/audience';
 import type { Catalog } from '../content/catalog';
 import type { LearnerAudience } from '../content/constants';
 import type { Path, PathStep, PracticeStep, ScoredItem } from '../content/schema';
 import type { PathProgress } from '../storage/records';
-import { createEligibilityPredicate, type EligibilityRecords } from './access';
 
 export interface PathStatus {
   completedSteps: PathStep[];

@@ -1,7 +1,7 @@
 import type { ScoredItem } from '../content/schema';
 import type { LocalDate } from '../dates';
-import type { ReviewSchedule } from '../storage/records';
 import type { SchedulesByItemId } from './schedule';
+import type { ReviewSchedule } from '../storage/records';
 
 interface Review {
   item: ScoredItem;

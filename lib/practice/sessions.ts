@@ -1,8 +1,8 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
+import type { ItemPredicate } from './access';
 import type { Catalog } from '../content/catalog';
 import type { Session, SessionAnswer } from '../storage/records';
-import type { ItemPredicate } from './access';
 
 const MAX_STORED_SESSION_COUNT = 50;
 const SESSION_TIMEOUT_HOURS = 24;

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconComponent } from './Icon';
+import { getTintStyle, type ColorToken } from '../theme/colors';
+import { useColors } from '../theme/ThemeScope';
+import { useLayout } from '../theme/useLayout';
+
+interface IconTileProps {
+  icon: IconComponent;
+  hue: ColorToken;
+  size?: number;
+}
+
+export function IconTile({ icon, hue, size = 40 }: IconTileProps): ReactNode {
+  const colors = useColors();
+  if (useLayout().isLargeText) return null;
+  return (
+    <View
+      className="items-center justify-center rounded-sm border"
+      style={[getTintStyle(colors, hue), { width: size, height: size }]}
+    >
+      <Icon icon={icon} color={hue} size={size / 2} />
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { clsx } from 'clsx';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+
+import { Control } from '../controls/Control';
+import { Icon, type IconComponent } from '../graphics/Icon';
+import { Text } from '../text/Text';
+import { getTintStyle } from '../theme/colors';
+import { useColors } from '../theme/ThemeScope';
+import { useLayout } from '../theme/useLayout';
+
+export interface InlineAlertProps {
+  icon: IconComponent;
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Docked above a main button, so its text uses the `counter` variant's scale limit. */
+export function InlineAlert({ icon, title, detail, action }: InlineAlertProps): ReactNode {
+  const colors = useColors();
+  const { isLargeText } = useLayout();
+
+  // Live regions exist only on Android.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      className={clsx('rounded-md border px-4', !isLargeText && 'flex-row items-center gap-3')}
+      style={getTintStyle(colors, 'info')}
+    >
+      {!isLargeText && <Icon icon={icon} color="info" />}
+      <View className={clsx('py-3', !isLargeText && 'flex-1')}>
+        <Text variant="counter">{title}</Text>
+        {detail && (
+          <Text variant="counter" font="medium" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <Control
+          accessibilityLabel={action.label}
+          onPress={action.onPress}
+          className="items-center justify-center"
+        >
+          <Text variant="counter" color="info" className="underline">
+            {action.label}
+          </Text>
+        </Control>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Heading } from './Heading';
+import { Text } from './Text';
+import { Icon, type IconComponent } from '../graphics/Icon';
+import type { ColorToken } from '../theme/colors';
+
+interface OverlineProps {
+  label: string;
+  icon?: IconComponent;
+  color?: ColorToken;
+  iconColor?: ColorToken;
+  /** Shown at the opposite end of the row. */
+  detail?: string;
+  autoFocus?: boolean;
+}
+
+/** A small heading in capitals, above a card or a section. */
+export function Overline({
+  label,
+  icon,
+  color = 'textMuted',
+  iconColor = color,
+  detail,
+  autoFocus,
+}: OverlineProps): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="shrink flex-row items-center gap-2">
+        {icon && <Icon icon={icon} size={16} color={iconColor} />}
+        <Heading variant="overline" color={color} className="shrink" autoFocus={autoFocus}>
+          {label}
+        </Heading>
+      </View>
+      {detail && (
+        <Text variant="caption" color="textMuted">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
