@@ -1,0 +1,1 @@
+export { GlossaryEntryScreen as default } from '@/features/glossary/GlossaryEntryScreen';

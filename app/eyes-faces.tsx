@@ -1,0 +1,1 @@
+export { EyesFacesScreen as default } from '@/features/eyesFaces/EyesFacesScreen';

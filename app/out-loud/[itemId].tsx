@@ -1,0 +1,1 @@
+export { NewRehearsalScreen as default } from '@/features/outLoud/NewRehearsalScreen';

@@ -1,0 +1,1 @@
+export { PromptListScreen as default } from '@/features/outLoud/PromptListScreen';

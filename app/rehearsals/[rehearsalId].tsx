@@ -1,0 +1,1 @@
+export { EditRehearsalScreen as default } from '@/features/outLoud/EditRehearsalScreen';

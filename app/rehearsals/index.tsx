@@ -1,0 +1,1 @@
+export { RehearsalListScreen as default } from '@/features/outLoud/RehearsalListScreen';

@@ -1,0 +1,1 @@
+export { AnswerReviewScreen as default } from '@/features/summary/AnswerReviewScreen';

@@ -1,0 +1,110 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Contrast from 'lucide-react-native/icons/contrast';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import X from 'lucide-react-native/icons/x';
+
+import type { IconComponent } from '@/components/graphics/Icon';
+import type { ColorToken } from '@/components/theme/colors';
+import { getOptionNoun } from '@/features/item/optionNoun';
+import type { Credit } from '@/lib/content/constants';
+import { findOption, getBestOption } from '@/lib/content/options';
+import type { ScoredItem } from '@/lib/content/schema';
+import type { SessionAnswer, Settings } from '@/lib/storage/records';
+
+const CALM_HEADING = 'Another way to read it';
+const CREDIT_LABELS: Record<Credit, string> = {
+  1: 'Full credit',
+  0.5: 'Half credit',
+  0: 'No credit',
+};
+
+interface Mark {
+  icon: IconComponent;
+  hue: ColorToken;
+}
+
+export interface FeedbackHeader extends Mark {
+  heading: string;
+}
+
+export interface OptionRow extends Mark {
+  label: string;
+  text: string;
+  note?: string;
+}
+
+const NEUTRAL_MARK: Mark = { icon: CircleDot, hue: 'textMuted' };
+const CALM_MARK: Mark = { icon: Lightbulb, hue: 'info' };
+const MARKS_BY_CREDIT: Record<Credit, Mark> = {
+  1: { icon: CircleCheck, hue: 'primaryText' },
+  0.5: { icon: Contrast, hue: 'warning' },
+  0: { icon: CircleX, hue: 'danger' },
+};
+
+export function getFeedbackHeader(
+  item: ScoredItem,
+  credit: Credit,
+  settings: Settings,
+): FeedbackHeader {
+  const noun = getOptionNoun(item);
+  if (settings.calmFeedback) {
+    if (credit === 1) return { heading: `You chose the best ${noun}`, icon: Check, hue: 'info' };
+    return { heading: CALM_HEADING, ...CALM_MARK };
+  }
+  const { hue } = MARKS_BY_CREDIT[credit];
+  if (credit === 1) return { heading: `Best ${noun}`, icon: Check, hue };
+  if (credit === 0.5) {
+    return {
+      heading: settings.scoringOn ? 'Partial credit' : `A reasonable ${noun}`,
+      icon: Contrast,
+      hue,
+    };
+  }
+  return {
+    heading: noun === 'reading' ? 'Not the likeliest reading' : 'Not the closest fit',
+    icon: X,
+    hue,
+  };
+}
+
+/** Returns null when no badge is shown: with scoring off, and for no credit in Calm feedback. */
+export function getBadgeLabel({ credit, xp }: SessionAnswer, settings: Settings): string | null {
+  if (!settings.scoringOn || (settings.calmFeedback && credit === 0)) return null;
+  return settings.showXpStreak && xp > 0 ? `+${xp} XP` : CREDIT_LABELS[credit];
+}
+
+export function getOptionRows(
+  item: ScoredItem,
+  answer: SessionAnswer,
+  isCalm: boolean,
+): OptionRow[] {
+  const bestOption = getBestOption(item);
+  const chosenOption = findOption(item, answer.optionId);
+  const bestLabel = `Best ${getOptionNoun(item)}`;
+  const bestRow = {
+    ...(isCalm ? CALM_MARK : MARKS_BY_CREDIT[1]),
+    label: bestLabel,
+    text: bestOption.text,
+  };
+  // A content update can remove the chosen option.
+  if (!chosenOption) return [bestRow];
+
+  const { text, note, credit } = chosenOption;
+  if (credit < 1) {
+    return [
+      { ...(isCalm ? NEUTRAL_MARK : MARKS_BY_CREDIT[credit]), label: 'You chose', text, note },
+      bestRow,
+    ];
+  }
+
+  const chosenRow = { ...bestRow, label: `You chose · ${bestLabel}`, note };
+  const alternative = item.options.find((option) => option.credit === 0.5);
+  if (!isCalm || !alternative) return [chosenRow];
+  return [
+    chosenRow,
+    { ...NEUTRAL_MARK, label: CALM_HEADING, text: alternative.text, note: alternative.note },
+  ];
+}

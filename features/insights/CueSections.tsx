@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+
+import { Section } from '@/components/layout/Section';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { LinkListItem } from '@/components/lists/ListItem';
+import { SKILL_DETAILS } from '@/components/skillDetails';
+import { Text } from '@/components/text/Text';
+import { bundledCatalog } from '@/lib/content/bundledCatalog';
+import { selectStrongCues, selectWeakCues, type CueSummary } from '@/lib/insights/cues';
+import type { FirstAnswer } from '@/lib/insights/firstAnswers';
+
+interface CueListProps {
+  cues: CueSummary[];
+  emptyText: string;
+  showsFigures: boolean;
+}
+
+function CueList({ cues, emptyText, showsFigures }: CueListProps): ReactNode {
+  if (cues.length === 0) return <Text color="textSecondary">{emptyText}</Text>;
+  return (
+    <ListGroup>
+      {cues.map(({ cueId, answerCount, errorCount }) => {
+        const entry = bundledCatalog.findGlossaryEntry(cueId);
+        if (!entry) return null;
+        return (
+          <LinkListItem
+            key={cueId}
+            icon={SKILL_DETAILS[entry.skill].icon}
+            hue={entry.skill}
+            title={entry.term}
+            caption={
+              showsFigures
+                ? `Best answer in ${answerCount - errorCount} of ${answerCount}`
+                : entry.summary
+            }
+            onPress={() => router.navigate(`/cue/${cueId}`)}
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}
+
+interface CueSectionsProps {
+  answers: readonly FirstAnswer[];
+  showsFigures: boolean;
+}
+
+export function CueSections({ answers, showsFigures }: CueSectionsProps): ReactNode {
+  return (
+    <>
+      <Section icon={RotateCcw} iconColor="info" label="Cues to revisit">
+        <CueList
+          cues={selectWeakCues(answers)}
+          emptyText="No cue needs another look right now."
+          showsFigures={showsFigures}
+        />
+      </Section>
+      <Section icon={CircleCheck} iconColor="primaryText" label="Cues you read well">
+        <CueList
+          cues={selectStrongCues(answers)}
+          emptyText="A cue shows here once you’ve read it well more than once."
+          showsFigures={showsFigures}
+        />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RadioOption } from '@/components/controls/RadioOption';
+import { ScrollColumn } from '@/components/layout/Screen';
+import { EnterTransition } from '@/components/motion/EnterTransition';
+import { SKILL_DETAILS } from '@/components/skillDetails';
+import { Heading } from '@/components/text/Heading';
+import { Overline } from '@/components/text/Overline';
+import type { OptionSelection } from '@/features/item/itemSides';
+import { ItemContext, ItemStimulus } from '@/features/item/ItemStimulus';
+import type { Option, ScoredItem } from '@/lib/content/schema';
+import { useSetting } from '@/stores/hooks';
+
+interface QuestionViewProps {
+  item: ScoredItem;
+  options: Option[];
+  selection: OptionSelection;
+}
+
+export function QuestionView({ item, options, selection }: QuestionViewProps): ReactNode {
+  const { name, icon } = SKILL_DETAILS[item.skill];
+  const isPair = item.kind === 'pair';
+  const prompt = <Heading className="pt-1">{item.prompt}</Heading>;
+
+  return (
+    <EnterTransition type="fade" style={{ flex: 1 }}>
+      <ScrollColumn>
+        <Overline
+          autoFocus
+          icon={icon}
+          color={item.skill}
+          label={name}
+          detail={`Level ${item.level}`}
+        />
+        <ItemContext item={item} />
+        {isPair && prompt}
+        <ItemStimulus
+          item={item}
+          selection={isPair ? selection : undefined}
+          isDescriptionExpanded={useSetting('alwaysShowDescriptions')}
+          autoplay={useSetting('autoplayVideo')}
+        />
+        {!isPair && prompt}
+        {!isPair && (
+          <View role="radiogroup" className="gap-2">
+            {options.map((option) => (
+              <RadioOption
+                key={option.id}
+                label={option.text}
+                isSelected={option === selection.selectedOption}
+                onPress={() => selection.onSelect(option)}
+              />
+            ))}
+          </View>
+        )}
+      </ScrollColumn>
+    </EnterTransition>
+  );
+}

@@ -1,0 +1,50 @@
+import { bundledCatalog } from '@/lib/content/bundledCatalog';
+import type { LocalDate } from '@/lib/dates';
+import { formatDate } from '@/lib/format';
+import { createEligibilityPredicate } from '@/lib/practice/access';
+import {
+  CREDIT_WINDOW_SIZE,
+  findNextCountingDate,
+  getMeanCredit,
+  LEVEL_UP_MEAN_CREDIT,
+  MAX_LEVEL,
+  qualifiesForLevelUp,
+} from '@/lib/practice/levels';
+import { indexSchedules } from '@/lib/practice/schedule';
+import type { Profile, SkillProgress } from '@/lib/storage/records';
+
+const PURCHASE_HINT = 'Levels 2–6 come with the full unlock.';
+
+function describeRequirement(progress: SkillProgress, isScoringOn: boolean): string {
+  if (!isScoringOn) return `You move up once most of your last ${CREDIT_WINDOW_SIZE} answers fit.`;
+  const requirement = `Average ${LEVEL_UP_MEAN_CREDIT * 100}% over ${CREDIT_WINDOW_SIZE} answers to move up.`;
+  if (progress.recentCredits.length < CREDIT_WINDOW_SIZE) return requirement;
+  return `${requirement} You’re at ${Math.round(getMeanCredit(progress) * 100)}%.`;
+}
+
+/** Returns the text that says what stands between the learner and the next level. */
+export function getLevelHint(progress: SkillProgress, profile: Profile, today: LocalDate): string {
+  const { fullUnlock } = profile.entitlement;
+  if (qualifiesForLevelUp(progress)) {
+    const condition = fullUnlock
+      ? 'It opens when you finish a session, one level a day at most.'
+      : PURCHASE_HINT;
+    return `Ready for level ${progress.level + 1}.\n${condition}`;
+  }
+  if (progress.level === MAX_LEVEL) {
+    return fullUnlock ? 'This is the top level. Replay any level you like.' : PURCHASE_HINT;
+  }
+
+  const levelItems = bundledCatalog
+    .getItemsForLevel(progress.skill, progress.level)
+    .filter(createEligibilityPredicate(profile));
+  const countingDate = findNextCountingDate(
+    levelItems,
+    indexSchedules(profile.reviewSchedules),
+    today,
+  );
+  if (countingDate) {
+    return `You’ve seen every moment at this level in the last week. Answers count towards the next level again from ${formatDate(countingDate, 'weekday')}.`;
+  }
+  return `${describeRequirement(progress, profile.settings.scoringOn)}\n${fullUnlock ? 'One level a day at most.' : PURCHASE_HINT}`;
+}

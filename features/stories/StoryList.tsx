@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { VirtualList } from '@/components/lists/VirtualList';
+import { isForAudience } from '@/lib/content/audience';
+import { bundledCatalog } from '@/lib/content/bundledCatalog';
+import type { Story } from '@/lib/content/schema';
+import { useLearnerAudience, useProfile } from '@/stores/hooks';
+
+import { StoryCard } from './StoryCard';
+
+export function StoryList({ header }: { header: ReactNode }): ReactNode {
+  const audience = useLearnerAudience();
+  const bookmarks = useProfile((profile) => profile.storyBookmarks);
+  const getBookmarkIndex = (story: Story): number =>
+    bookmarks.findIndex(({ storyId }) => storyId === story.id);
+  const stories = bundledCatalog.stories
+    .filter((story) => isForAudience(story, audience))
+    .sort((first, second) => getBookmarkIndex(second) - getBookmarkIndex(first));
+
+  return (
+    <VirtualList
+      header={header}
+      data={stories}
+      rowGap={12}
+      renderItem={({ item, index }) => <StoryCard story={item} isFeatured={index === 0} />}
+    />
+  );
+}
