@@ -341,9 +341,28 @@ describe('connection', () => {
     expect(nativeModule.startConnection).toHaveBeenCalledTimes(1);
   });
 
-  test('is started again after a timeout', async () => {
+  test('is not started again while a timed-out attempt is still running', async () => {
     nativeModule.startConnection.mockReturnValueOnce(UNSETTLED_PROMISE);
     await advanceToTimeout(billing.restore());
+    await advanceToTimeout(billing.restore());
+    expect(nativeModule.startConnection).toHaveBeenCalledTimes(1);
+  });
+
+  test('serves a retry when it completes after the timeout', async () => {
+    nativeModule.startConnection
+      .mockResolvedValue(PlayResponseCode.DEVELOPER_ERROR)
+      .mockReturnValueOnce(
+        new Promise((resolve) =>
+          setTimeout(() => resolve(PlayResponseCode.OK), TIMEOUT_MILLISECONDS + 1),
+        ),
+      );
+    await advanceToTimeout(billing.restore());
+    expect(await advanceToTimeout(billing.restore())).toBe('none');
+  });
+
+  test('is started again after a failed attempt', async () => {
+    nativeModule.startConnection.mockResolvedValueOnce(PlayResponseCode.SERVICE_DISCONNECTED);
+    await billing.restore();
     expect(await billing.restore()).toBe('none');
   });
 });

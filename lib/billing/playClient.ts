@@ -28,7 +28,9 @@ export function createPlayClient(
 ): PlayClient {
   let resolveSheetResult: ((result: PlayPurchasesResult) => void) | null = null;
 
-  const startConnection = deduplicateCalls(() => applyTimeout(nativeModule.startConnection()));
+  // Play responds DEVELOPER_ERROR to an overlapping attempt, so callers share one native call until
+  // it settles, and each applies its own timeout.
+  const startConnection = deduplicateCalls(() => nativeModule.startConnection());
 
   /** Play refunds a purchase that is still unacknowledged after three days. */
   function acknowledgePurchase(purchase: PlayPurchase): void {
@@ -47,13 +49,13 @@ export function createPlayClient(
   }
 
   async function queryProduct(): Promise<PlayProductResult> {
-    const responseCode = await startConnection();
+    const responseCode = await applyTimeout(startConnection());
     if (responseCode !== PlayResponseCode.OK) return { responseCode, displayPrice: null };
     return applyTimeout(nativeModule.queryProduct(FULL_UNLOCK_PRODUCT_ID));
   }
 
   async function queryPurchases(): Promise<PlayPurchasesResult> {
-    const responseCode = await startConnection();
+    const responseCode = await applyTimeout(startConnection());
     if (responseCode !== PlayResponseCode.OK) return { responseCode, purchases: [] };
     return applyTimeout(nativeModule.queryPurchases().then(processPurchases), onUnrequestedResult);
   }
