@@ -42,9 +42,10 @@ export function createProgressActions(context: StoreContext): ProgressActions {
     restoreExcludedItems: () => updateProfile(() => ({ excludedItemIds: [] })),
 
     resetProgress() {
-      updateProfile(({ settings, storyBookmarks, entitlement }) => ({
+      updateProfile(({ settings, excludedItemIds, storyBookmarks, entitlement }) => ({
         ...createDefaultProfile(),
         settings: { ...settings, streakDays: 0, lastPracticeDate: undefined },
+        excludedItemIds,
         storyBookmarks,
         entitlement,
       }));

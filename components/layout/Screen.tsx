@@ -1,7 +1,6 @@
-import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getGlowColor, type ColorToken } from '../theme/colors';
@@ -70,21 +69,13 @@ export function ScreenFrame({
   );
 }
 
-interface ScrollColumnProps {
+interface ScrollColumnProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
-  onLayout?: ViewProps['onLayout'];
   /** Spans the window's full width, above the column. */
   banner?: ReactNode;
-  className?: string;
-  children: ReactNode;
 }
 
-export function ScrollColumn({
-  banner,
-  className,
-  children,
-  ...scrollProps
-}: ScrollColumnProps): ReactNode {
+export function ScrollColumn({ banner, children, ...scrollProps }: ScrollColumnProps): ReactNode {
   const { columnStyle } = useLayout();
   return (
     <ScrollView
@@ -93,7 +84,7 @@ export function ScrollColumn({
       keyboardShouldPersistTaps="handled"
     >
       {banner}
-      <View className={clsx('grow gap-3 pb-4 pt-2', className)} style={columnStyle}>
+      <View className="grow gap-3 pb-4 pt-2" style={columnStyle}>
         {children}
       </View>
     </ScrollView>

@@ -76,23 +76,26 @@ export function LineChart({ points, hue, band }: LineChartProps): ReactNode {
   return (
     <View accessible role="img" aria-label={description} className="gap-1">
       {band && (
-        <Text variant="label" color="textMuted">
-          ↑ {band.upperLabel}
-        </Text>
-      )}
-      <View>
-        {band && (
-          <View
-            className="absolute inset-x-0 justify-end rounded-xs bg-primaryContainer px-2 pb-0.5"
-            style={{
-              top: getOffsetY(band.maxFraction),
-              bottom: PLOT_HEIGHT - getOffsetY(band.minFraction),
-            }}
-          >
+        <View className="flex-row items-center justify-between">
+          <Text variant="label" color="textMuted">
+            ↑ {band.upperLabel}
+          </Text>
+          <View className="rounded-xs bg-primaryContainer px-2 py-0.5">
             <Text variant="label" color="primaryText">
               {band.label}
             </Text>
           </View>
+        </View>
+      )}
+      <View>
+        {band && (
+          <View
+            className="absolute inset-x-0 rounded-xs bg-primaryContainer"
+            style={{
+              top: getOffsetY(band.maxFraction),
+              bottom: PLOT_HEIGHT - getOffsetY(band.minFraction),
+            }}
+          />
         )}
         <Plot points={points} hue={hue} />
       </View>

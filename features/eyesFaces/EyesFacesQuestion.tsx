@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { RadioOption } from '@/components/controls/RadioOption';
 import { Columns } from '@/components/layout/Columns';
-import { ScreenFrame, ScrollColumn } from '@/components/layout/Screen';
+import { HintedScrollColumn } from '@/components/layout/HintedScrollColumn';
+import { ScreenFrame } from '@/components/layout/Screen';
 import { ProgressTopBar } from '@/components/layout/TopBar';
 import { MediaCard } from '@/components/media/MediaCard';
 import { EnterTransition } from '@/components/motion/EnterTransition';
@@ -83,7 +84,7 @@ export function EyesFacesQuestion({
       }
       footer={renderFooter()}
     >
-      <ScrollColumn key={eyesOption ? 'face' : 'eyes'}>
+      <HintedScrollColumn key={eyesOption ? 'face' : 'eyes'}>
         <Overline
           autoFocus
           icon={Eye}
@@ -121,7 +122,7 @@ export function EyesFacesQuestion({
             </Columns>
           ))}
         </View>
-      </ScrollColumn>
+      </HintedScrollColumn>
     </ScreenFrame>
   );
 }

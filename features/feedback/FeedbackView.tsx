@@ -1,53 +1,46 @@
-import Highlighter from 'lucide-react-native/icons/highlighter';
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { EnterTransition } from '@/components/motion/EnterTransition';
-import { HighlightContext } from '@/components/text/HighlightedText';
-import { Overline } from '@/components/text/Overline';
 import { useLayout } from '@/components/theme/useLayout';
-import { ItemContext, ItemStimulus } from '@/features/item/ItemStimulus';
 import type { ScoredItem } from '@/lib/content/schema';
 import type { SessionAnswer } from '@/lib/storage/records';
 import { useProfile } from '@/stores/hooks';
 
+import { EvidenceCard } from './EvidenceCard';
 import { getFeedbackHeader } from './feedbackContent';
 import { FeedbackPanel } from './FeedbackPanel';
 
-/** The height of scene that stays visible above the panel, to show that the page scrolls. */
-const SCENE_PREVIEW_HEIGHT = 120;
+/** A panel that starts lower than this fraction of the window is scrolled to the top. */
+const MAX_PANEL_OFFSET_FRACTION = 0.45;
 
 interface FeedbackViewProps {
   item: ScoredItem;
   answer: SessionAnswer;
 }
 
-/** The scene with its evidence marked, then the panel. Opens scrolled to the panel's heading. */
 export function FeedbackView({ item, answer }: FeedbackViewProps): ReactNode {
   const settings = useProfile((profile) => profile.settings);
-  const { columnStyle, isLargeText } = useLayout();
+  const { columnStyle } = useLayout();
+  const maxPanelOffset = useWindowDimensions().height * MAX_PANEL_OFFSET_FRACTION;
   const scrollRef = useRef<ScrollView>(null);
-  const hasScrolledRef = useRef(false);
+  const isFirstLayoutRef = useRef(true);
   const header = getFeedbackHeader(item, answer.credit, settings);
 
-  function scrollToPanel({ nativeEvent }: LayoutChangeEvent): void {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
-    const y = nativeEvent.layout.y - (isLargeText ? 0 : SCENE_PREVIEW_HEIGHT);
-    scrollRef.current?.scrollTo({ y, animated: false });
+  function revealPanel({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (isFirstLayoutRef.current && layout.y > maxPanelOffset) {
+      scrollRef.current?.scrollTo({ y: layout.y, animated: false });
+    }
+    isFirstLayoutRef.current = false;
   }
 
   return (
     <ScrollView ref={scrollRef} contentContainerClassName="grow" bounces={false}>
-      <View className="grow gap-3 pb-5 pt-2" style={columnStyle}>
-        <Overline icon={Highlighter} color={header.hue} label="Where the cue is" />
-        <HighlightContext value={{ substrings: item.evidenceSubstrings, hue: header.hue }}>
-          <ItemContext item={item} />
-          <ItemStimulus item={item} isDescriptionExpanded />
-        </HighlightContext>
+      <View className="grow pb-4" style={columnStyle}>
+        <EvidenceCard item={item} hue={header.hue} />
       </View>
       <View
-        onLayout={scrollToPanel}
+        onLayout={revealPanel}
         className="overflow-hidden"
         style={[columnStyle, { paddingHorizontal: 0 }]}
       >

@@ -1,6 +1,6 @@
 import type { Option, Scene, ScoredItem } from '@/lib/content/schema';
 
-/** One of the two moments of a `pair` or `whatChanged` item. */
+/** A `choice` item has one side, whose label is not shown. The other kinds have two. */
 export interface ItemSide {
   label: 'A' | 'B' | 'Usually' | 'Today';
   scene: Scene;
@@ -18,22 +18,21 @@ export interface SideRadio {
   onPress: () => void;
 }
 
-export function getItemSides(item: ScoredItem): [ItemSide, ItemSide] {
+export function getItemSides(item: ScoredItem): [ItemSide] | [ItemSide, ItemSide] {
   const isPair = item.kind === 'pair';
-  return [
-    {
-      label: isPair ? 'A' : 'Usually',
-      scene: item.scene,
-      mediaPath: item.mediaAsset ?? '',
-      description: item.description ?? '',
-    },
-    {
-      label: isPair ? 'B' : 'Today',
-      scene: item.sceneB ?? item.scene,
-      mediaPath: item.mediaAssetB ?? '',
-      description: item.descriptionB ?? '',
-    },
-  ];
+  const firstSide: ItemSide = {
+    label: isPair ? 'A' : 'Usually',
+    scene: item.scene,
+    mediaPath: item.mediaAsset ?? '',
+    description: item.description ?? '',
+  };
+  const secondSide: ItemSide = {
+    label: isPair ? 'B' : 'Today',
+    scene: item.sceneB ?? item.scene,
+    mediaPath: item.mediaAssetB ?? '',
+    description: item.descriptionB ?? '',
+  };
+  return item.kind === 'choice' ? [firstSide] : [firstSide, secondSide];
 }
 
 /** A pair's sides are its options, in order. Returns undefined when the side is not selectable. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RadioOption } from '@/components/controls/RadioOption';
-import { ScrollColumn } from '@/components/layout/Screen';
+import { HintedScrollColumn } from '@/components/layout/HintedScrollColumn';
 import { EnterTransition } from '@/components/motion/EnterTransition';
 import { SKILL_DETAILS } from '@/components/skillDetails';
 import { Heading } from '@/components/text/Heading';
@@ -25,7 +25,7 @@ export function QuestionView({ item, options, selection }: QuestionViewProps): R
 
   return (
     <EnterTransition type="fade" style={{ flex: 1 }}>
-      <ScrollColumn>
+      <HintedScrollColumn>
         <Overline
           autoFocus
           icon={icon}
@@ -54,7 +54,7 @@ export function QuestionView({ item, options, selection }: QuestionViewProps): R
             ))}
           </View>
         )}
-      </ScrollColumn>
+      </HintedScrollColumn>
     </EnterTransition>
   );
 }

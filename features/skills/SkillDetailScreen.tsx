@@ -44,7 +44,7 @@ export function SkillDetailScreen(): ReactNode {
   const footer = (
     <View className="flex-row gap-2">
       {isLocked(MAX_LEVEL) && !isLargeText && (
-        <View className="min-w-28">
+        <View className="min-w-[34%]">
           <Button variant="secondary" icon={Lock} label="Unlock" onPress={openUnlock} />
         </View>
       )}

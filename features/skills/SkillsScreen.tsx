@@ -3,6 +3,7 @@ import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Eye from 'lucide-react-native/icons/eye';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon, type IconComponent } from '@/components/graphics/Icon';
 import { CardButton } from '@/components/layout/Card';
@@ -52,9 +53,11 @@ export function SkillsScreen(): ReactNode {
         <Shortcut icon={MessageSquareQuote} label="Rehearse" href="/out-loud" />
         <Shortcut icon={ChartSpline} label="How you read" href="/insights" />
       </Columns>
-      {SKILLS.map((skill) => (
-        <SkillCard key={skill} progress={getSkillProgress(skillProgress, skill)} />
-      ))}
+      <View className="gap-2">
+        {SKILLS.map((skill) => (
+          <SkillCard key={skill} progress={getSkillProgress(skillProgress, skill)} />
+        ))}
+      </View>
     </Screen>
   );
 }

@@ -48,7 +48,7 @@ export function WelcomeScreen(): ReactNode {
         <View className="gap-2">
           <Heading variant="display">Practise reading people.</Heading>
           <Text color="textSecondary">
-            A few minutes a day, at your own pace. First, three questions.
+            A few minutes a day, at your own pace.{'\n'}First, three questions.
           </Text>
         </View>
         <ListGroup>

@@ -4,7 +4,7 @@ import { fillSession, type SkillPool } from './fillSession';
 import { getMeanCredit, getPracticeLevel, getSkillProgress } from './levels';
 import { getStepItems } from './paths';
 import { indexSchedules } from './schedule';
-import { selectReviews } from './selectReviews';
+import { selectReviews, takeDistinctVariants } from './selectReviews';
 import type { Catalog } from '../content/catalog';
 import type { Level, Skill } from '../content/constants';
 import type { ScoredItem } from '../content/schema';
@@ -77,9 +77,7 @@ function buildCueSession(
     .filter(createEligibilityPredicate(profile))
     .filter((item) => itemId === undefined || item.id === itemId)
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
-  const variantGroups = groupByKey(items, (item) => item.variantGroupId ?? item.id);
-  const distinctItems = [...variantGroups.values()].flatMap((group) => group.slice(0, 1));
-  return { items: distinctItems.slice(0, CUE_SESSION_ITEM_COUNT), reviewCount: 0 };
+  return { items: takeDistinctVariants(items, CUE_SESSION_ITEM_COUNT), reviewCount: 0 };
 }
 
 function buildPathSession(

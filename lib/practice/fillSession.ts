@@ -41,7 +41,7 @@ function selectLeastSeenItems(
   const unseenItems = preferItems(items, (item) => !schedules.has(item.id));
   const candidates = preferItems(unseenItems, (item) => item.level === level);
   const answerDates = candidates.map((item) => schedules.get(item.id)?.lastAnswerDate);
-  const [oldestDate] = [...answerDates].sort();
+  const [oldestDate] = [...new Set(answerDates)].sort();
   return candidates.filter((_, index) => answerDates[index] === oldestDate);
 }
 

@@ -1,34 +1,34 @@
+import { groupByKey } from '../arrays';
 import type { ScoredItem } from '../content/schema';
 import type { LocalDate } from '../dates';
 import type { SchedulesByItemId } from './schedule';
-import type { ReviewSchedule } from '../storage/records';
 
-interface Review {
-  item: ScoredItem;
-  schedule: ReviewSchedule;
-}
+const NOT_DUE_KEY = '';
 
-function compareReviews({ schedule: first }: Review, { schedule: second }: Review): number {
-  if (first.lastCredit !== second.lastCredit) return first.lastCredit - second.lastCredit;
-  if (first.dueDate === second.dueDate) return 0;
-  return first.dueDate < second.dueDate ? -1 : 1;
-}
-
-/** Returns up to `limit` due items, lowest last credit first, with one item per variant group. */
+/** Returns up to `limit` due items, by last credit and then due date, one per variant group. */
 export function selectReviews(
   pool: readonly ScoredItem[],
   schedules: SchedulesByItemId,
   today: LocalDate,
   limit: number,
 ): ScoredItem[] {
-  const dueReviews: Review[] = [];
-  for (const item of pool) {
+  // Sorting the distinct keys, not the items, keeps the cost linear in the size of the backlog.
+  const itemsBySortKey = groupByKey(pool, (item) => {
     const schedule = schedules.get(item.id);
-    if (schedule && schedule.dueDate <= today) dueReviews.push({ item, schedule });
-  }
+    const isDue = schedule && schedule.dueDate <= today;
+    return isDue ? `${schedule.lastCredit} ${schedule.dueDate}` : NOT_DUE_KEY;
+  });
+  itemsBySortKey.delete(NOT_DUE_KEY);
+  const dueItems = [...itemsBySortKey.keys()]
+    .sort()
+    .flatMap((key) => itemsBySortKey.get(key) ?? []);
+  return takeDistinctVariants(dueItems, limit);
+}
 
+/** Returns the first `limit` items, skipping any whose variant group is already taken. */
+export function takeDistinctVariants(items: readonly ScoredItem[], limit: number): ScoredItem[] {
   const itemsByGroupId = new Map<string, ScoredItem>();
-  for (const { item } of dueReviews.sort(compareReviews)) {
+  for (const item of items) {
     if (itemsByGroupId.size === limit) break;
     const groupId = item.variantGroupId ?? item.id;
     if (!itemsByGroupId.has(groupId)) itemsByGroupId.set(groupId, item);

@@ -1,0 +1,97 @@
+import { clsx } from 'clsx';
+import Highlighter from 'lucide-react-native/icons/highlighter';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Control } from '@/components/controls/Control';
+import { Card } from '@/components/layout/Card';
+import { DecorativeImage } from '@/components/media/FillImage';
+import { Heading } from '@/components/text/Heading';
+import { HighlightContext, HighlightedText } from '@/components/text/HighlightedText';
+import { Overline } from '@/components/text/Overline';
+import { Text } from '@/components/text/Text';
+import type { ColorToken } from '@/components/theme/colors';
+import { useLayout } from '@/components/theme/useLayout';
+import { getItemSides } from '@/features/item/itemSides';
+import { ItemContext, ItemStimulus } from '@/features/item/ItemStimulus';
+import { getPosterPath } from '@/lib/content/mediaPaths';
+import type { ScoredItem } from '@/lib/content/schema';
+
+import { getEvidenceExcerpts, type EvidenceExcerpt } from './evidenceExcerpts';
+
+function Thumbnails({ item }: { item: ScoredItem }): ReactNode {
+  const sides = getItemSides(item);
+  return (
+    <View aria-hidden className="flex-row gap-0.5">
+      {sides.map(({ label, mediaPath }) => (
+        <View
+          key={label}
+          className="flex-1 bg-surfaceRaised"
+          style={{ aspectRatio: 1.7 / sides.length }}
+        >
+          <DecorativeImage mediaPath={getPosterPath(mediaPath)} contentPosition={{ top: '30%' }} />
+          {sides.length > 1 && (
+            <View className="absolute bottom-2 left-2 rounded-sm bg-background px-2.5 py-0.5">
+              <Text variant="counter">{label}</Text>
+            </View>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Excerpt({ label, deliveryNote, text }: EvidenceExcerpt): ReactNode {
+  return (
+    <Text>
+      {label !== '' && <Text variant="caption" font="bold" color="textMuted">{`${label}  `}</Text>}
+      {deliveryNote !== '' && (
+        <HighlightedText
+          variant="caption"
+          font="italic"
+          color="textMuted"
+        >{`${deliveryNote}\n`}</HighlightedText>
+      )}
+      <HighlightedText color="textSecondary">{text}</HighlightedText>
+    </Text>
+  );
+}
+
+/** Shows the sentences that carry the cue, and expands to the whole moment with its question. */
+export function EvidenceCard({ item, hue }: { item: ScoredItem; hue: ColorToken }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const toggleLabel = isExpanded ? 'Show less' : 'Show all';
+  return (
+    <HighlightContext value={{ substrings: item.evidenceSubstrings, hue }}>
+      <View className={clsx(!useLayout().isLargeText && 'flex-row items-center justify-between')}>
+        <Overline icon={Highlighter} color={hue} label="Where the cue is" />
+        <Control
+          accessibilityLabel={`${toggleLabel} of the moment`}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          className="justify-center"
+        >
+          <Text variant="caption" color="textSecondary" className="underline">
+            {toggleLabel}
+          </Text>
+        </Control>
+      </View>
+      {isExpanded ? (
+        <View className="gap-3">
+          <ItemContext item={item} />
+          <ItemStimulus item={item} isDescriptionExpanded />
+          <Heading>{item.prompt}</Heading>
+        </View>
+      ) : (
+        <Card>
+          {item.mediaType !== 'none' && <Thumbnails item={item} />}
+          <View className="gap-2 px-4 py-3.5">
+            {getEvidenceExcerpts(item).map((excerpt, index) => (
+              <Excerpt key={index} {...excerpt} />
+            ))}
+          </View>
+        </Card>
+      )}
+    </HighlightContext>
+  );
+}
