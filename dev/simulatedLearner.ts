@@ -35,10 +35,21 @@ export function createSeededUuid(random: RandomSource): string {
   );
 }
 
-/** An error takes the other error credit when the item has no option with the drawn one. */
-function chooseOption(item: ScoredItem, errorRate: number, random: RandomSource): Option {
-  if (random() >= errorRate) return getBestOption(item);
-  const credit = random() < PARTIAL_CREDIT_SHARE_OF_ERRORS ? 0.5 : 0;
+/** Only some items offer credit 0.5, so they must give it more often to reach the overall share. */
+function getPartialCreditRate({ scoredItems }: Catalog): number {
+  const offeringItems = scoredItems.filter(({ options }) =>
+    options.some(({ credit }) => credit === 0.5),
+  );
+  return (PARTIAL_CREDIT_SHARE_OF_ERRORS * scoredItems.length) / offeringItems.length;
+}
+
+/** Takes the other error credit when the item has no option with the drawn one. */
+function chooseErrorOption(
+  item: ScoredItem,
+  partialCreditRate: number,
+  random: RandomSource,
+): Option {
+  const credit = random() < partialCreditRate ? 0.5 : 0;
   const errorOptions = item.options.filter((option) => option.credit < 1);
   const matchingOptions = errorOptions.filter((option) => option.credit === credit);
   const candidates = matchingOptions.length > 0 ? matchingOptions : errorOptions;
@@ -49,6 +60,7 @@ function chooseOption(item: ScoredItem, errorRate: number, random: RandomSource)
 export function* simulateDays(options: SimulationOptions): Generator<SimulatedDay> {
   const { catalog, startTime, dayCount, firstSightAccuracy, random } = options;
   const answerCountsByItemId = new Map<string, number>();
+  const partialCreditRate = getPartialCreditRate(catalog);
   const source = { type: 'daily' } as const;
   let profile = options.initialProfile;
 
@@ -62,7 +74,10 @@ export function* simulateDays(options: SimulationOptions): Generator<SimulatedDa
     for (const item of items) {
       const repeatCount = answerCountsByItemId.get(item.id) ?? 0;
       const errorRate = (1 - firstSightAccuracy) * ERROR_RATE_FACTOR_PER_REPEAT ** repeatCount;
-      const option = chooseOption(item, errorRate, random);
+      const option =
+        random() < errorRate
+          ? chooseErrorOption(item, partialCreditRate, random)
+          : getBestOption(item);
       const attemptId = createSeededUuid(random);
       profile = { ...profile, ...applyAnswer(profile, { attemptId, item, option, now }) };
       profile = { ...profile, sessions: updateOpenSession(profile.sessions, advanceSession) };

@@ -24,7 +24,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       autoCorrect={false}
       enterKeyHint="search"
       frameClassName="flex-row items-center gap-3 pl-4"
-      className="min-h-12 min-w-0 flex-1"
+      className="min-h-12 min-w-0 flex-1 ios:leading-5"
       leading={<Icon icon={Search} color="textMuted" />}
       trailing={
         value !== '' && (

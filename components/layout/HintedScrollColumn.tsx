@@ -2,10 +2,10 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
 
+import { ScrollColumn } from './Screen';
 import { Control } from '../controls/Control';
 import { Icon } from '../graphics/Icon';
 import { useIsMotionReduced } from '../motion/MotionProvider';
-import { ScrollColumn } from './Screen';
 
 /** Less hidden content than this is only padding and the edge of the last option. */
 const MIN_HIDDEN_HEIGHT = 40;
@@ -38,7 +38,7 @@ export function HintedScrollColumn({ children }: { children: ReactNode }): React
         <Control
           accessibilityLabel="Scroll down"
           onPress={() => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced })}
-          className="absolute bottom-1 right-6 items-center justify-center rounded-full border border-borderStrong bg-surfaceRaised"
+          className="absolute bottom-3 right-6 items-center justify-center rounded-full border border-borderStrong bg-surfaceRaised"
         >
           <Icon icon={ArrowDown} />
         </Control>

@@ -3,11 +3,12 @@ import { createContext, use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getGlowColor, type ColorToken } from '../theme/colors';
+import { getGlowColor, setOpacity, type ColorToken } from '../theme/colors';
 import { useColors, useScheme } from '../theme/ThemeScope';
 import { useLayout } from '../theme/useLayout';
 
 const GLOW_STYLE = { position: 'absolute', top: 0, left: 0, right: 0, height: 340 } as const;
+const FOOTER_FADE_STYLE = { ...GLOW_STYLE, top: -12, height: 12, pointerEvents: 'none' } as const;
 const MIN_EDGE_PADDING = 12;
 
 /** An app-wide notice that every screen shows above its main button. */
@@ -19,7 +20,7 @@ interface ScreenFrameProps {
   topBar?: ReactNode;
   /** Docked below the content and above the keyboard. */
   footer?: ReactNode;
-  footerClassName?: string;
+  footerColor?: ColorToken;
   /** True when a tab bar covers the bottom safe area. */
   hasTabBar?: boolean;
   children: ReactNode;
@@ -30,7 +31,7 @@ export function ScreenFrame({
   glowHue = 'brandGlow',
   topBar,
   footer,
-  footerClassName,
+  footerColor = 'background',
   hasTabBar,
   children,
 }: ScreenFrameProps): ReactNode {
@@ -58,9 +59,14 @@ export function ScreenFrame({
         {children}
         <View
           testID="screen-footer"
-          className={footerClassName}
-          style={[columnStyle, { paddingBottom }]}
+          style={[columnStyle, { paddingBottom, backgroundColor: colors[footerColor] }]}
         >
+          {!hasTabBar && (
+            <LinearGradient
+              colors={[setOpacity(colors[footerColor], 0), colors[footerColor]]}
+              style={FOOTER_FADE_STYLE}
+            />
+          )}
           {notice}
           {footer && <View className="gap-1 pt-3">{footer}</View>}
         </View>

@@ -81,12 +81,12 @@ export function VideoClip({
         <Text variant="counter">{playLabel}</Text>
       </Control>
       <Control
-        accessibilityLabel="Play at half speed"
+        accessibilityLabel="Half speed"
         onPress={() => playFromStart(0.5)}
         className={`${PILL_CLASS} bottom-3 right-3 px-4`}
         style={controlStyle}
       >
-        <Text variant="counter">Slow</Text>
+        <Text variant="counter">½ speed</Text>
       </Control>
     </ThemeScope>
   );

@@ -33,9 +33,9 @@ export function useClipPlayer(
     createdPlayer.audioMixingMode = 'mixWithOthers';
   });
 
-  useEventListener(player, 'sourceLoad', ({ duration }) => setDurationSeconds(duration));
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
+    if (status === 'readyToPlay') setDurationSeconds(player.duration);
   });
   useEventListener(player, 'playingChange', ({ isPlaying }) => {
     if (isPlaying) setPlaybackState('playing');

@@ -25,7 +25,7 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps): Reac
       <Text color="textSecondary" className="w-full max-w-sm text-center">
         {hint}
       </Text>
-      <View className="min-w-48 max-w-full pt-3">
+      <View className="min-w-60 max-w-full pt-3">
         <Button variant="secondary" {...action} />
       </View>
     </View>

@@ -80,8 +80,9 @@ export function LineChart({ points, hue, band }: LineChartProps): ReactNode {
           <Text variant="label" color="textMuted">
             ↑ {band.upperLabel}
           </Text>
-          <View className="rounded-xs bg-primaryContainer px-2 py-0.5">
-            <Text variant="label" color="primaryText">
+          <View className="flex-row items-center gap-1.5">
+            <View className="h-3 w-5 rounded-xs bg-primaryContainer" />
+            <Text variant="label" color="textMuted">
               {band.label}
             </Text>
           </View>

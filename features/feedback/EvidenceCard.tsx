@@ -27,7 +27,7 @@ function Thumbnails({ item }: { item: ScoredItem }): ReactNode {
         <View
           key={label}
           className="flex-1 bg-surfaceRaised"
-          style={{ aspectRatio: 1.7 / sides.length }}
+          style={{ aspectRatio: 1.9 / sides.length }}
         >
           <DecorativeImage mediaPath={getPosterPath(mediaPath)} contentPosition={{ top: '30%' }} />
           {sides.length > 1 && (
@@ -44,7 +44,7 @@ function Thumbnails({ item }: { item: ScoredItem }): ReactNode {
 function Excerpt({ label, deliveryNote, text }: EvidenceExcerpt): ReactNode {
   return (
     <Text>
-      {label !== '' && <Text variant="caption" font="bold" color="textMuted">{`${label}  `}</Text>}
+      {label !== '' && <Text variant="caption" font="bold" color="textMuted">{`${label}: `}</Text>}
       {deliveryNote !== '' && (
         <HighlightedText
           variant="caption"

@@ -55,7 +55,7 @@ export function FeedbackPanel({ item, answer, header, settings }: FeedbackPanelP
   return (
     <View className="rounded-t-xxl pt-0.5" style={hueStyle}>
       <View
-        className="gap-3 rounded-t-xxl bg-surface pb-1 pt-5"
+        className="gap-3 rounded-t-xxl bg-surface pb-3 pt-5"
         style={{ paddingHorizontal: gutter }}
       >
         <View className={clsx('gap-3', isLargeText ? 'items-start' : 'flex-row items-center')}>

@@ -12,7 +12,7 @@ import { getFeedbackHeader } from './feedbackContent';
 import { FeedbackPanel } from './FeedbackPanel';
 
 /** A panel that starts lower than this fraction of the window is scrolled to the top. */
-const MAX_PANEL_OFFSET_FRACTION = 0.45;
+const MAX_PANEL_OFFSET_FRACTION = 0.54;
 
 interface FeedbackViewProps {
   item: ScoredItem;

@@ -20,14 +20,14 @@ const FINDINGS: Record<Tendency, { heading: string; advice: string }> = {
   },
   balanced: {
     heading: 'No clear tendency either way',
-    advice: 'The two rates are close enough that the gap could be chance.',
+    advice: 'So far, you do each about as often. Any gap is small enough to be luck.',
   },
 };
 
 function BalanceMeter({ zScore }: { zScore: number }): ReactNode {
   const outerFraction = getScaleFraction(-TENDENCY_Z_SCORE);
   return (
-    <View aria-hidden className="gap-2 pb-1 pt-6">
+    <View aria-hidden className="gap-2 px-1 pb-1 pt-6">
       <View className="h-6 flex-row gap-0.5">
         <View className="rounded-l-xs bg-surfaceRaised" style={{ flex: outerFraction }} />
         <View
@@ -62,7 +62,7 @@ function BalanceMeter({ zScore }: { zScore: number }): ReactNode {
 }
 
 export function BalanceCard({ balance }: { balance: Balance }): ReactNode {
-  const { falsePositives, falseNegatives, nullSignalFalsePositives } = balance;
+  const { falsePositives, falseNegatives, nullSignalCount, recognizedNullSignalCount } = balance;
   const { heading, advice } = FINDINGS[balance.tendency];
   return (
     <Card className="gap-2 p-4">
@@ -75,8 +75,8 @@ export function BalanceCard({ balance }: { balance: Balance }): ReactNode {
       {!useLayout().isLargeText && <BalanceMeter zScore={balance.zScore} />}
       <Text color="textSecondary">{advice}</Text>
       <Text variant="caption" color="textMuted">
-        When nothing was going on, you saw a hidden meaning in {nullSignalFalsePositives.errorCount}{' '}
-        of {nullSignalFalsePositives.opportunityCount} moments.
+        In {nullSignalCount} moments nothing was going on. You recognised{' '}
+        {recognizedNullSignalCount} of them.
       </Text>
     </Card>
   );

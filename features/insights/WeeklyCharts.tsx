@@ -13,7 +13,7 @@ import { getScaleFraction, TENDENCY_LABELS } from './balanceScale';
 const BALANCED_BAND = {
   minFraction: getScaleFraction(-TENDENCY_Z_SCORE),
   maxFraction: getScaleFraction(TENDENCY_Z_SCORE),
-  label: TENDENCY_LABELS.balanced,
+  label: `${TENDENCY_LABELS.balanced} range`,
   upperLabel: TENDENCY_LABELS.falsePositive,
   lowerLabel: TENDENCY_LABELS.falseNegative,
 };

@@ -41,7 +41,7 @@ function PictureSide({ side, hue, radio }: PictureSideProps): ReactNode {
   const label = `${side.label}. ${side.description}`;
 
   const content = (
-    <View className="grow p-1.5 pb-0">
+    <View className="grow justify-between p-1.5 pb-0">
       {source === null ? (
         <View className="grow gap-2 p-2">
           <Overline icon={ImageOff} label="In words" />

@@ -38,7 +38,11 @@ function PurposeSection({ purpose }: { purpose: OutLoudPurpose }): ReactNode {
             icon={icon}
             hue={hue}
             title={item.title}
-            caption={rehearsals.some(({ itemId }) => itemId === item.id) ? 'Practised' : undefined}
+            caption={
+              rehearsals.some(({ itemId }) => itemId === item.id)
+                ? `Practised · ${item.prompt}`
+                : item.prompt
+            }
             isLocked={!isUnlocked}
             onPress={() => router.navigate(`/out-loud/${item.id}`)}
           />

@@ -69,6 +69,9 @@ export function RehearsalEditor({ item, savedText, onSave }: RehearsalEditorProp
           <SceneContent scene={item.scene} hue="outLoudPractice" />
         </Card>
         <View className="gap-1 pt-1">
+          <Text variant="overline" color="outLoudPractice">
+            Your aim
+          </Text>
           <Heading>{item.prompt}</Heading>
           <Text variant="caption" color="textMuted">
             Say your reply out loud. Nothing is recorded, and typing is optional.

@@ -81,7 +81,7 @@ export function ActiveSession({ session, item, runGuarded }: ActiveSessionProps)
       glowHue="practiceGlow"
       topBar={topBar}
       footer={footer}
-      footerClassName={answer ? 'bg-surface' : 'bg-background'}
+      footerColor={answer ? 'surface' : 'background'}
     >
       {answer ? (
         <FeedbackView key={item.id} item={item} answer={answer} />

@@ -28,7 +28,7 @@ const ACKNOWLEDGEMENTS: Acknowledgement[] = [
   },
   {
     title: 'Places and props',
-    body: 'Backgrounds and props come from Poly Haven, which dedicates them to the public domain (CC0 1.0).',
+    body: 'Backgrounds and most props come from Poly Haven, which dedicates them to the public domain (CC0 1.0).',
   },
   {
     title: 'The typeface',

@@ -25,7 +25,7 @@ export function AnswerReviewScreen(): ReactNode {
         glowHue="practiceGlow"
         topBar={<TopBar leading={<BackButton />} caption={item.title} />}
         footer={<Button variant="secondary" label="Back to the summary" onPress={navigateBack} />}
-        footerClassName="bg-surface"
+        footerColor="surface"
       >
         <FeedbackView item={item} answer={answer} />
       </ScreenFrame>

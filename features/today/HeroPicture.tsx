@@ -17,7 +17,7 @@ export function HeroPicture(): ReactNode {
   const dayOfMonth = Number(useRuntimeState((state) => state.today).slice(-2));
   const pictureNumber = (dayOfMonth % PICTURE_COUNT_PER_AUDIENCE) + 1;
   return (
-    <View className={useLayout().isLargeText ? 'mb-2' : '-mb-10'}>
+    <View className={useLayout().isLargeText ? 'mb-2' : '-mb-14'}>
       <View className="aspect-[8/5] w-full">
         <DecorativeImage
           mediaPath={`art/hero-${audience}-${pictureNumber}.webp`}
@@ -25,7 +25,7 @@ export function HeroPicture(): ReactNode {
         />
         <LinearGradient
           colors={[setOpacity(heroMiddle, 0), setOpacity(heroMiddle, 0.95), heroMiddle]}
-          locations={[0.42, 0.84, 1]}
+          locations={[0.38, 0.76, 1]}
           style={StyleSheet.absoluteFill}
         />
       </View>

@@ -15,8 +15,9 @@ interface ErrorRate {
 export interface Balance {
   falsePositives: ErrorRate;
   falseNegatives: ErrorRate;
-  /** The false positives on items where nothing was going on. */
-  nullSignalFalsePositives: ErrorRate;
+  nullSignalCount: number;
+  /** The null-signal items that were answered with full credit. */
+  recognizedNullSignalCount: number;
   /** Positive when the false-positive rate is the higher one. */
   zScore: number;
   tendency: Tendency;
@@ -56,7 +57,8 @@ export function getBalance(answers: readonly FirstAnswer[]): Balance {
   return {
     falsePositives,
     falseNegatives,
-    nullSignalFalsePositives: getErrorRate(nullSignalAnswers, 'falsePositive'),
+    nullSignalCount: nullSignalAnswers.length,
+    recognizedNullSignalCount: nullSignalAnswers.filter(({ option }) => option.credit === 1).length,
     zScore,
     tendency: getTendency(zScore),
   };

@@ -52,6 +52,20 @@ function needsNullSignal(selectedItems: readonly ScoredItem[], itemCount: number
   return missingCount >= itemCount - selectedItems.length;
 }
 
+function isSafetyItem(item: ScoredItem): boolean {
+  return item.tags.includes('safety');
+}
+
+/** Rejects a second item of a variant group, and a second item about danger to the learner. */
+function createVarietyPredicate(selectedItems: readonly ScoredItem[]): ItemPredicate {
+  const selectedGroupIds = new Set(selectedItems.map((item) => item.variantGroupId));
+  const hasSafetyItem = selectedItems.some(isSafetyItem);
+  return (item) => {
+    if (item.variantGroupId && selectedGroupIds.has(item.variantGroupId)) return false;
+    return !(hasSafetyItem && isSafetyItem(item));
+  };
+}
+
 function pickNextItem(
   selectedItems: readonly ScoredItem[],
   { skillPools, itemCount, reservesNullSignals, schedules, random }: FillOptions,
@@ -61,15 +75,16 @@ function pickNextItem(
   const pool = pickWeightedValue(availablePools, ({ weight }) => weight, random);
   if (!pool) return undefined;
 
-  const selectedGroupIds = selectedItems.map((item) => item.variantGroupId);
-  const isNewGroup: ItemPredicate = ({ variantGroupId }) =>
-    !variantGroupId || !selectedGroupIds.includes(variantGroupId);
   const isNullSignal: ItemPredicate = (item) => item.isNullSignal;
   const isNullSignalNeeded = needsNullSignal(selectedItems, itemCount);
 
   let candidates: readonly ScoredItem[] = pool.items.filter(isUnselected);
   if (isNullSignalNeeded && reservesNullSignals) candidates = preferItems(candidates, isNullSignal);
-  candidates = selectLeastSeenItems(preferItems(candidates, isNewGroup), pool.level, schedules);
+  candidates = selectLeastSeenItems(
+    preferItems(candidates, createVarietyPredicate(selectedItems)),
+    pool.level,
+    schedules,
+  );
   if (isNullSignalNeeded) candidates = preferItems(candidates, isNullSignal);
   return pickRandomValue(candidates, random);
 }

@@ -1,5 +1,5 @@
-import { formatScores } from './formatResults';
 import { RATING_CHOICES } from './appearanceQuestions';
+import { formatScores } from './formatResults';
 
 function formatRatings(ratings: string[]): string {
   const question = {

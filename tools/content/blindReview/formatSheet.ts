@@ -37,7 +37,7 @@ function formatQuestion(question: NumberedQuestion, type: ReviewType): string {
   const lines = [`## ${question.questionNumber}`];
   if (question.imagePanels.length > 0) {
     const isVideo = question.imagePanels.some((panel) => isVideoAsset(panel.asset));
-    const caption = isVideo ? 'Video as 6 frames in reading order' : 'Picture';
+    const caption = isVideo ? 'Video as frames in reading order' : 'Picture';
     lines.push(`![${caption}](${getImageFileName(question.questionNumber)})`);
   }
   if (type !== 'appearance') {

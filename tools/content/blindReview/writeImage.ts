@@ -7,9 +7,9 @@ import { MEDIA_DIRECTORY } from '../directories';
 import { isVideoAsset } from '../items';
 import type { ImagePanel } from './types';
 
-const GRID_COLUMN_COUNT = 3;
-const GRID_ROW_COUNT = 2;
-const FRAME_WIDTH = 480;
+const GRID_COLUMN_COUNT = 4;
+const GRID_ROW_COUNT = 4;
+const FRAME_WIDTH = 360;
 
 function writeFrameGrid(videoPath: string, outputPath: string): void {
   const probeArguments = ['-v', 'error', '-show_entries', 'format=duration', '-of', 'csv=p=0'];
