@@ -22,6 +22,7 @@ const createPlatformProject = (platform) => ({
 });
 
 module.exports = {
+  globalSetup: '<rootDir>/test/globalSetup.js',
   testTimeout: 120_000,
   projects: [nodeProject, ...['ios', 'android'].map(createPlatformProject)],
 };
