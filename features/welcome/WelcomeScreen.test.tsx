@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp, restartApp } from '@/test/renderApp';
+import { getProfile } from '@/test/testDevice';
+
+test('saves the three answers and is not shown again', async () => {
+  const app = await renderApp({ profile: null });
+  for (const name of [/^Teen mode/, /^Calm feedback/, /^Show XP/])
+    await pressControl(name, 'switch');
+  await pressControl('Save and continue');
+  const restartedApp = await restartApp(app);
+
+  expect(getProfile(restartedApp).settings).toMatchObject({
+    teenMode: true,
+    calmFeedback: false,
+    showXpStreak: false,
+  });
+  expect(screen.getByText('Your first session')).toBeOnTheScreen();
+});
+
+test('comes before a deep link on a fresh install', async () => {
+  await renderApp({ profile: null, url: '/skill/tone' });
+  expect(screen.getByText('Practise reading people.')).toBeOnTheScreen();
+});
