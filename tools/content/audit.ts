@@ -1,10 +1,10 @@
 // Usage: npm run content:audit [-- --skill NAME]
 import { parseArgs } from 'node:util';
 
+import { MEDIA_DIRECTORY } from '../shared/directories';
 import { formatScopeFigures } from './auditFigures';
 import { auditBundledContent } from './bundledContent';
 import { parseEnumValue, runCommand } from './commandLine';
-import { MEDIA_DIRECTORY } from './directories';
 import { readFileSizes } from './files';
 import { formatViolation, type Scope, SCOPES } from './violation';
 

@@ -1,4 +1,3 @@
-import { isForAudience } from '@/lib/content/audience';
 import {
   type Audience,
   AUDIENCES,
@@ -8,19 +7,21 @@ import {
 } from '@/lib/content/constants';
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
+import { formatPercentage } from '../shared/statistics';
 import { getChatPercentage } from './checks/chatShare';
 import {
   formatHeuristicResult,
   measureLongerScene,
   measureOptionHeuristics,
 } from './checks/heuristics';
-import { countBestSides, getKindPercentage } from './checks/kindShares';
+import { getKindPercentage } from './checks/kindShares';
 import { measureMedia } from './checks/mediaBudgets';
 import { getNullSignalPercentage } from './checks/nullSignals';
+import { countBestSides } from './checks/pairBalance';
 import { getGroupedPercentage } from './checks/variantGroups';
+import { countAudienceRecords } from './collections';
 import type { FileSizes } from './files';
 import { getSkillItems, INTERPRETATION_SKILLS } from './items';
-import { formatPercentage } from './statistics';
 import type { Scope } from './violation';
 
 const LABEL_WIDTH = 28;
@@ -32,7 +33,7 @@ function getAudienceFigures(records: readonly { audience: Audience }[]): Figure[
     ['total', records.length],
     ...LEARNER_AUDIENCES.map((audience): Figure => [
       `for ${audience}`,
-      records.filter((record) => isForAudience(record, audience)).length,
+      countAudienceRecords(records, audience),
     ]),
   ];
 }

@@ -1,5 +1,5 @@
+import { CONTENT_DIRECTORY, MEDIA_DIRECTORY } from '../shared/directories';
 import { runChecks } from './checks/runChecks';
-import { CONTENT_DIRECTORY, MEDIA_DIRECTORY } from './directories';
 import { readFileSizes, readFileTexts } from './files';
 import { parseContent, type ParsedContent } from './parseContent';
 

@@ -1,16 +1,5 @@
-export function groupValues<T, K>(
-  values: readonly T[],
-  getKey: (value: T) => K,
-): Map<K, [T, ...T[]]> {
-  const groups = new Map<K, [T, ...T[]]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
-  return groups;
-}
+import { isForAudience } from '@/lib/content/audience';
+import type { Audience, LearnerAudience } from '@/lib/content/constants';
 
 export function countDistinctValues(values: readonly unknown[]): number {
   return new Set(values).size;
@@ -18,4 +7,11 @@ export function countDistinctValues(values: readonly unknown[]): number {
 
 export function getIds(records: readonly { id: string }[]): string[] {
   return records.map((record) => record.id);
+}
+
+export function countAudienceRecords(
+  records: readonly { audience: Audience }[],
+  audience: LearnerAudience,
+): number {
+  return records.filter((record) => isForAudience(record, audience)).length;
 }

@@ -1,3 +1,5 @@
+import { getErrorMessage } from '../shared/errors';
+
 export function parseEnumValue<T extends string | number>(
   optionName: string,
   value: string | undefined,
@@ -23,7 +25,7 @@ export function runCommand(command: () => number): void {
   try {
     process.exitCode = command();
   } catch (error) {
-    console.error(error instanceof Error ? error.message : error);
+    console.error(getErrorMessage(error));
     process.exitCode = 2;
   }
 }

@@ -1,5 +1,11 @@
 import { SKILLS, type Skill } from '@/lib/content/constants';
-import type { ContentBank, EyesFacesItem, OutLoudItem, ScoredItem } from '@/lib/content/schema';
+import type {
+  ContentBank,
+  EyesFacesItem,
+  Option,
+  OutLoudItem,
+  ScoredItem,
+} from '@/lib/content/schema';
 
 export type Item = ScoredItem | EyesFacesItem | OutLoudItem;
 
@@ -25,11 +31,12 @@ export function getMediaAssets(item: ScoredItem | EyesFacesItem): string[] {
   return [item.mediaAsset, item.mediaAssetB].filter((asset) => asset !== undefined);
 }
 
-export function isVideoAsset(asset: string): boolean {
-  return asset.endsWith('.mp4');
-}
-
 /** Returns a key that is equal only for the items of one variant group. */
 export function getVariantKey(item: { id: string; variantGroupId?: string }): string {
   return item.variantGroupId ?? item.id;
+}
+
+/** Unlike `getBestOption`, accepts invalid items with zero or several options of credit 1. */
+export function getFullCreditOptions(items: readonly Item[]): Option[] {
+  return items.flatMap<Option>((item) => item.options).filter((option) => option.credit === 1);
 }

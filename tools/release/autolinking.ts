@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { runCommand } from './runCommand';
+import { runPackageExecutable } from './runPackageExecutable';
 
 const PLATFORMS = ['apple', 'android'];
 const BILLING_PACKAGE_NAME = 'store-billing';
@@ -11,7 +11,7 @@ const FORBIDDEN_PACKAGE_NAMES = ['expo-updates', 'expo-notifications'];
 const resolutionSchema = z.object({ modules: z.array(z.object({ packageName: z.string() })) });
 
 function getLinkedPackageNames(projectDirectory: string, platform: string): string[] {
-  const output = runCommand(
+  const output = runPackageExecutable(
     ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'],
     projectDirectory,
   );

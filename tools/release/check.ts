@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from '../shared/directories';
+import { getErrorMessage } from '../shared/errors';
 import { checkAutolinking } from './autolinking';
 import { checkBundle, formatMegabytes, readBundles } from './bundles';
 import { checkPrebuild } from './prebuild';
@@ -7,10 +9,8 @@ import { checkPrebuild } from './prebuild';
 /** Returns one message for each violation. */
 type Check = () => string[] | Promise<string[]>;
 
-const projectDirectory = path.resolve(__dirname, '../..');
-
 function checkExport(): string[] {
-  const bundles = readBundles(path.join(projectDirectory, 'dist'));
+  const bundles = readBundles(path.join(PROJECT_DIRECTORY, 'dist'));
   for (const { platform, byteCount } of bundles) {
     console.log(`${platform} bytecode: ${formatMegabytes(byteCount)}`);
   }
@@ -21,7 +21,7 @@ async function collectViolations(check: Check): Promise<string[]> {
   try {
     return await check();
   } catch (error) {
-    return [error instanceof Error ? error.message : String(error)];
+    return [getErrorMessage(error)];
   }
 }
 
@@ -36,6 +36,6 @@ async function runChecks(checksByName: Record<string, Check>): Promise<void> {
 
 void runChecks({
   'Production export': checkExport,
-  Autolinking: () => checkAutolinking(projectDirectory),
-  'Native privacy settings': () => checkPrebuild(projectDirectory),
+  Autolinking: () => checkAutolinking(PROJECT_DIRECTORY),
+  'Native privacy settings': () => checkPrebuild(PROJECT_DIRECTORY),
 });

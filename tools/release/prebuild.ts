@@ -6,7 +6,7 @@ import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
 
 import { checkAndroidManifests } from './androidManifests';
 import { checkIosPrivacy } from './iosPrivacy';
-import { runCommand } from './runCommand';
+import { runPackageExecutable } from './runPackageExecutable';
 
 const PREBUILD_INPUT_PATHS = ['app.json', 'package.json', 'assets/icons', 'modules', 'plugins'];
 
@@ -20,7 +20,7 @@ function generateNativeProjects(projectDirectory: string, outputDirectory: strin
     path.join(projectDirectory, 'node_modules'),
     path.join(outputDirectory, 'node_modules'),
   );
-  runCommand(['expo', 'prebuild', '--no-install'], outputDirectory);
+  runPackageExecutable(['expo', 'prebuild', '--no-install'], outputDirectory);
 }
 
 function readManifest(outputDirectory: string, sourceSet: string): Promise<AndroidManifest> {

@@ -1,6 +1,7 @@
+import { groupByKey } from '@/lib/arrays';
 import type { ContentBank } from '@/lib/content/schema';
 
-import { groupValues } from '../collections';
+import { getElement } from '../../shared/lookup';
 import { getMediaAssets } from '../items';
 import { selectItems, selectStories } from './selection';
 import type { Choice, Question, ReviewSelection } from './types';
@@ -43,6 +44,6 @@ export function createAppearanceQuestions(
       story.steps.map((step) => createRatingQuestion('stories', story.id, step.image)),
     ),
   ];
-  const questionsByAsset = groupValues(questions, (question) => question.exclusionKey);
-  return [...questionsByAsset.values()].map(([firstQuestion]) => firstQuestion);
+  const questionsByAsset = groupByKey(questions, (question) => question.exclusionKey);
+  return [...questionsByAsset.values()].map((group) => getElement(group, 0));
 }

@@ -1,6 +1,6 @@
+import { groupByKey } from '@/lib/arrays';
 import { type RandomSource, shuffleArray } from '@/lib/random';
 
-import { groupValues } from '../collections';
 import type { Question, Sheet } from './types';
 
 /**
@@ -12,7 +12,7 @@ export function assignSheets(
   random: RandomSource,
   requestedSheetCount?: number,
 ): Sheet[] {
-  const groups = [...groupValues(questions, (question) => question.exclusionKey).values()];
+  const groups = [...groupByKey(questions, (question) => question.exclusionKey).values()];
   const minSheetCount = Math.max(...groups.map((group) => group.length));
   const sheetCount = Math.min(requestedSheetCount ?? minSheetCount, questions.length);
   if (sheetCount < minSheetCount) {

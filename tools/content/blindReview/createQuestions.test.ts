@@ -69,18 +69,19 @@ test('excludes eye crops from the appearance review', () => {
   ]);
 });
 
-test('expects the higher level of a difficulty pair in either order', () => {
-  const bank = createItemBank(
-    createItem({ id: 'easy', prompt: 'Easy prompt' }),
-    createItem({ id: 'hard', level: 6, prompt: 'Hard prompt' }),
-  );
-  const questions = createList(20, () => createQuestions(bank, 'difficulty', {}, random)).flat();
-  const hardFirstQuestions = questions.filter(
-    ({ body }) => body.indexOf('Hard prompt') < body.indexOf('Easy prompt'),
-  );
-  const hardSecondQuestions = questions.filter(
-    (question) => !hardFirstQuestions.includes(question),
-  );
-  expect(getExpectedLabels(hardFirstQuestions)).toEqual(new Set(['A']));
-  expect(getExpectedLabels(hardSecondQuestions)).toEqual(new Set(['B']));
-});
+test.each([
+  { expectedLabel: 'A', orderPattern: /Hard prompt[^]*Easy prompt/ },
+  { expectedLabel: 'B', orderPattern: /Easy prompt[^]*Hard prompt/ },
+])(
+  'expects $expectedLabel when that exercise has the higher level',
+  ({ expectedLabel, orderPattern }) => {
+    const bank = createItemBank(
+      createItem({ id: 'easy', prompt: 'Easy prompt' }),
+      createItem({ id: 'hard', level: 6, prompt: 'Hard prompt' }),
+    );
+    const questions = createList(20, () => createQuestions(bank, 'difficulty', {}, random))
+      .flat()
+      .filter(({ body }) => orderPattern.test(body));
+    expect(getExpectedLabels(questions)).toEqual(new Set([expectedLabel]));
+  },
+);

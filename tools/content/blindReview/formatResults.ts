@@ -1,11 +1,12 @@
-import { groupValues } from '../collections';
-import { formatPercentage } from '../statistics';
+import { groupByKey } from '@/lib/arrays';
+
+import { formatPercentage } from '../../shared/statistics';
 import type { Answer } from './parseAnswers';
-import { getFailures, isEvidenceWithheld, LIMITS, scoreAnswers } from './scoring';
+import { getFailures, isEvidenceWithheld, LIMITS_BY_REVIEW_TYPE, scoreAnswers } from './scoring';
 import type { ReviewType } from './types';
 
 function groupByCategory(answers: readonly Answer[]): [string, Answer[]][] {
-  return [...groupValues(answers, (answer) => answer.question.category)].sort(([first], [second]) =>
+  return [...groupByKey(answers, (answer) => answer.question.category)].sort(([first], [second]) =>
     first.localeCompare(second),
   );
 }
@@ -24,7 +25,7 @@ function formatScore(answers: readonly Answer[], type: ReviewType): string {
 }
 
 export function formatScores(answers: readonly Answer[], type: ReviewType): string {
-  const limit = LIMITS[type];
+  const limit = LIMITS_BY_REVIEW_TYPE[type];
   return [
     ...groupByCategory(answers).map(
       ([category, group]) => `${category}: ${formatScore(group, type)}`,

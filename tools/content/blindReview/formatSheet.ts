@@ -1,4 +1,5 @@
-import { isVideoAsset } from '../items';
+import { isVideoPath } from '@/lib/content/mediaPaths';
+
 import { RATING_CHOICES } from './appearanceQuestions';
 import { getAnswersFileName, getImageFileName } from './fileNames';
 import type { NumberedQuestion, ReviewType, Sheet } from './types';
@@ -36,7 +37,7 @@ function formatInstructions(sheet: Sheet, type: ReviewType): string {
 function formatQuestion(question: NumberedQuestion, type: ReviewType): string {
   const lines = [`## ${question.questionNumber}`];
   if (question.imagePanels.length > 0) {
-    const isVideo = question.imagePanels.some((panel) => isVideoAsset(panel.asset));
+    const isVideo = question.imagePanels.some((panel) => isVideoPath(panel.asset));
     const caption = isVideo ? 'Video as frames in reading order' : 'Picture';
     lines.push(`![${caption}](${getImageFileName(question.questionNumber)})`);
   }

@@ -9,7 +9,7 @@ import {
 } from './fileNames';
 import { formatFailures, formatScores } from './formatResults';
 import { parseAnswers, type ParsedAnswers } from './parseAnswers';
-import { LIMITS, scoreAnswers } from './scoring';
+import { LIMITS_BY_REVIEW_TYPE, scoreAnswers } from './scoring';
 import { answerKeySchema, type KeyEntry } from './types';
 
 interface ReviewResult {
@@ -40,6 +40,6 @@ export function scoreReview(outputDirectory: string): ReviewResult {
   return {
     report: formatScores(answers, type),
     errors: results.flatMap((result) => result.errors),
-    isLimitMet: LIMITS[type].isMet(scoreAnswers(answers)),
+    isLimitMet: LIMITS_BY_REVIEW_TYPE[type].isMet(scoreAnswers(answers)),
   };
 }

@@ -1,8 +1,8 @@
-import { getMean, getPercentage } from '../statistics';
+import { getMean, getPercentage } from '../../shared/statistics';
 import type { Answer } from './parseAnswers';
 import type { ReviewType } from './types';
 
-export interface Score {
+interface Score {
   answerCount: number;
   /** Answers that have the expected choice and no flag. */
   passCount: number;
@@ -24,7 +24,7 @@ const GUESSING_LIMIT: Limit = {
   isMet: (score) => score.hitPercentage <= score.chancePercentage + 15,
 };
 
-export const LIMITS: Record<ReviewType, Limit> = {
+export const LIMITS_BY_REVIEW_TYPE: Record<ReviewType, Limit> = {
   whole: { description: 'every item passes', isMet: (score) => score.passPercentage === 100 },
   description: { description: 'at least 90% pass', isMet: (score) => score.passPercentage >= 90 },
   context: GUESSING_LIMIT,

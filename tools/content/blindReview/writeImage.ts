@@ -3,13 +3,14 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import { MEDIA_DIRECTORY } from '../directories';
-import { isVideoAsset } from '../items';
+import { isVideoPath } from '@/lib/content/mediaPaths';
+
+import { MEDIA_DIRECTORY } from '../../shared/directories';
 import type { ImagePanel } from './types';
 
 const GRID_COLUMN_COUNT = 4;
 const GRID_ROW_COUNT = 4;
-const FRAME_WIDTH = 360;
+const FRAME_WIDTH_PIXELS = 360;
 
 function writeFrameGrid(videoPath: string, outputPath: string): void {
   const probeArguments = ['-v', 'error', '-show_entries', 'format=duration', '-of', 'csv=p=0'];
@@ -17,7 +18,7 @@ function writeFrameGrid(videoPath: string, outputPath: string): void {
     execFileSync('ffprobe', [...probeArguments, videoPath], { encoding: 'utf8' }),
   );
   const frameRate = (GRID_COLUMN_COUNT * GRID_ROW_COUNT) / durationSeconds;
-  const filter = `fps=${frameRate},scale=${FRAME_WIDTH}:-2,tile=${GRID_COLUMN_COUNT}x${GRID_ROW_COUNT}:padding=4`;
+  const filter = `fps=${frameRate},scale=${FRAME_WIDTH_PIXELS}:-2,tile=${GRID_COLUMN_COUNT}x${GRID_ROW_COUNT}:padding=4`;
   execFileSync('ffmpeg', [
     '-v',
     'error',
@@ -37,13 +38,13 @@ export function writeImage(panels: readonly ImagePanel[], outputPath: string): v
   try {
     const inputArguments = panels.flatMap(({ asset, label = '' }, index) => {
       const assetPath = path.join(MEDIA_DIRECTORY, asset);
-      if (!isVideoAsset(asset)) return ['-label', label, assetPath];
+      if (!isVideoPath(asset)) return ['-label', label, assetPath];
       const gridPath = path.join(temporaryDirectory, `grid-${index}.png`);
       writeFrameGrid(assetPath, gridPath);
       return ['-label', label, gridPath];
     });
     // Frame grids are wide, so they are stacked. Stills go side by side.
-    const tileLayout = panels.some((panel) => isVideoAsset(panel.asset)) ? '1x' : 'x1';
+    const tileLayout = panels.some((panel) => isVideoPath(panel.asset)) ? '1x' : 'x1';
     const outputArguments = ['-tile', tileLayout, '-geometry', '+8+8', '-depth', '8', '-strip'];
     execFileSync('montage', [
       '-pointsize',

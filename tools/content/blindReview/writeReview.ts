@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { ContentBank } from '@/lib/content/schema';
 import { createSeededRandom } from '@/lib/random';
 
-import { MEDIA_DIRECTORY } from '../directories';
+import { MEDIA_DIRECTORY } from '../../shared/directories';
 import { assignSheets } from './assignSheets';
 import { createQuestions } from './createQuestions';
 import { getImageFileName, KEY_FILE_NAME, SHEETS_DIRECTORY_NAME } from './fileNames';

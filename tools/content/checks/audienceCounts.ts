@@ -1,7 +1,7 @@
-import { isForAudience } from '@/lib/content/audience';
 import { type Audience, LEARNER_AUDIENCES } from '@/lib/content/constants';
 import type { ContentBank } from '@/lib/content/schema';
 
+import { countAudienceRecords } from '../collections';
 import { checkMinimumCount, type Violation } from '../violation';
 
 const MIN_COUNTS_PER_AUDIENCE = { eyesFaces: 60, outLoud: 60, paths: 10, stories: 10 } as const;
@@ -12,11 +12,11 @@ function checkCollection(
   records: readonly { audience: Audience }[],
 ): Violation[] {
   return LEARNER_AUDIENCES.flatMap((audience) => {
-    const count = records.filter((record) => isForAudience(record, audience)).length;
+    const recordCount = countAudienceRecords(records, audience);
     return checkMinimumCount(
       scope,
       `records for ${audience}`,
-      count,
+      recordCount,
       MIN_COUNTS_PER_AUDIENCE[scope],
     );
   });

@@ -1,7 +1,7 @@
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
+import { formatPercentage, getPercentage } from '../../shared/statistics';
 import { getSkillItems, isTextItem, TEXT_SKILLS } from '../items';
-import { formatPercentage, getPercentage } from '../statistics';
 import type { Violation } from '../violation';
 
 const MIN_CHAT_PERCENTAGE = 20;

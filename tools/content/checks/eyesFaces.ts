@@ -3,6 +3,7 @@ import { LEARNER_AUDIENCES } from '@/lib/content/constants';
 import type { ContentBank } from '@/lib/content/schema';
 
 import { countDistinctValues, getIds } from '../collections';
+import { getFullCreditOptions } from '../items';
 import { checkEachItem, checkMinimumCount, type Violation } from '../violation';
 
 const MIN_FEELING_COUNT = 8;
@@ -60,10 +61,7 @@ export function checkEyesFacesOptions(bank: ContentBank): Violation[] {
 export function checkEyesFacesVariety(bank: ContentBank): Violation[] {
   return LEARNER_AUDIENCES.flatMap((audience) => {
     const items = bank.eyesFacesItems.filter((item) => isForAudience(item, audience));
-    const bestOptions = items
-      .flatMap((item) => item.options)
-      .filter((option) => option.credit === 1);
-    const feelingCount = countDistinctValues(getIds(bestOptions));
+    const feelingCount = countDistinctValues(getIds(getFullCreditOptions(items)));
     const personCount = countDistinctValues(items.map((item) => item.personName));
     return [
       ...checkMinimumCount(

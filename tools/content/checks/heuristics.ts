@@ -1,15 +1,15 @@
 import { SKILLS } from '@/lib/content/constants';
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
+import { formatPercentage, getMean, getPercentage } from '../../shared/statistics';
 import { getSkillItems, isTextItem } from '../items';
-import { formatPercentage, getMean, getPercentage } from '../statistics';
 import { getEvidenceTexts, getScenes, getSceneTexts, splitWords } from '../text';
 import type { Scope, Violation } from '../violation';
 
 // Allowed distances from chance in either direction, in percentage points.
-const BANK_TOLERANCE = 5;
-const SKILL_TOLERANCE = 10;
-const PAIR_TOLERANCE = 10;
+const BANK_TOLERANCE_POINTS = 5;
+const SKILL_TOLERANCE_POINTS = 10;
+const PAIR_TOLERANCE_POINTS = 10;
 
 interface HeuristicResult {
   name: string;
@@ -98,9 +98,13 @@ function checkResults(
 export function checkHeuristics(bank: ContentBank): Violation[] {
   return [
     ...SKILLS.flatMap((skill) =>
-      checkResults(skill, measureOptionHeuristics(getSkillItems(bank, skill)), SKILL_TOLERANCE),
+      checkResults(
+        skill,
+        measureOptionHeuristics(getSkillItems(bank, skill)),
+        SKILL_TOLERANCE_POINTS,
+      ),
     ),
-    ...checkResults('bank', measureOptionHeuristics(bank.scoredItems), BANK_TOLERANCE),
-    ...checkResults('bank', [measureLongerScene(bank.scoredItems)], PAIR_TOLERANCE),
+    ...checkResults('bank', measureOptionHeuristics(bank.scoredItems), BANK_TOLERANCE_POINTS),
+    ...checkResults('bank', [measureLongerScene(bank.scoredItems)], PAIR_TOLERANCE_POINTS),
   ];
 }

@@ -27,13 +27,13 @@ function checkLevelCounts(
 ): Violation[] {
   return LEVELS.flatMap((level) =>
     AUDIENCES.flatMap((audience) => {
-      const count = items.filter(
+      const itemCount = items.filter(
         (item) => item.level === level && item.audience === audience,
       ).length;
       return checkMinimumCount(
         skill,
         `level ${level} ${audience} ${label}`,
-        count,
+        itemCount,
         getMinCount(level, audience),
       );
     }),
@@ -68,8 +68,8 @@ export function checkVideoCounts(bank: ContentBank): Violation[] {
   return [
     ...checkMinimumCount('bodyCues', 'video items', videoItems.length, MIN_VIDEO_COUNT),
     ...LEVELS.flatMap((level) => {
-      const count = videoItems.filter((item) => item.level === level).length;
-      return checkMinimumCount('bodyCues', `level ${level} video items`, count, 1);
+      const itemCount = videoItems.filter((item) => item.level === level).length;
+      return checkMinimumCount('bodyCues', `level ${level} video items`, itemCount, 1);
     }),
   ];
 }

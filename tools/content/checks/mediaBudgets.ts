@@ -1,6 +1,8 @@
+import { sumValues } from '@/lib/arrays';
+import { isVideoPath } from '@/lib/content/mediaPaths';
+
+import { getMean } from '../../shared/statistics';
 import type { FileSizes } from '../files';
-import { isVideoAsset } from '../items';
-import { getMean, getSum } from '../statistics';
 import type { Violation } from '../violation';
 
 const BYTES_PER_KB = 1000;
@@ -15,8 +17,8 @@ interface MediaMeasurement {
 
 export function measureMedia(mediaSizes: FileSizes): MediaMeasurement[] {
   const files = [...mediaSizes];
-  const stillSizes = files.filter(([asset]) => !isVideoAsset(asset)).map(([, size]) => size);
-  const videoSizes = files.filter(([asset]) => isVideoAsset(asset)).map(([, size]) => size);
+  const stillSizes = files.filter(([asset]) => !isVideoPath(asset)).map(([, size]) => size);
+  const videoSizes = files.filter(([asset]) => isVideoPath(asset)).map(([, size]) => size);
   return [
     { label: 'mean still size', size: getMean(stillSizes) / BYTES_PER_KB, maxSize: 50, unit: 'KB' },
     {
@@ -27,7 +29,7 @@ export function measureMedia(mediaSizes: FileSizes): MediaMeasurement[] {
     },
     {
       label: 'total media size',
-      size: getSum([...mediaSizes.values()]) / BYTES_PER_MB,
+      size: sumValues([...mediaSizes.values()]) / BYTES_PER_MB,
       maxSize: 45,
       unit: 'MB',
     },

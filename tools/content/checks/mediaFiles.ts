@@ -1,7 +1,8 @@
+import { getPosterPath, isVideoPath } from '@/lib/content/mediaPaths';
 import type { ContentBank } from '@/lib/content/schema';
 
 import type { FileSizes } from '../files';
-import { getMediaAssets, isVideoAsset } from '../items';
+import { getMediaAssets } from '../items';
 import { getItemScope, type Scope, type Violation } from '../violation';
 
 /** Holds pictures that screens import directly, so no content refers to them. */
@@ -14,7 +15,7 @@ interface MediaReference {
 }
 
 function getAssetFiles(asset: string): string[] {
-  return isVideoAsset(asset) ? [asset, asset.replace(/\.mp4$/, '-poster.webp')] : [asset];
+  return isVideoPath(asset) ? [asset, getPosterPath(asset)] : [asset];
 }
 
 function getMediaReferences(bank: ContentBank): MediaReference[] {

@@ -7,12 +7,12 @@ import {
 } from '@/lib/content/constants';
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
+import { formatPercentage, getPercentage } from '../../shared/statistics';
 import { getSkillItems, INTERPRETATION_SKILLS } from '../items';
-import { formatPercentage, getPercentage } from '../statistics';
 import { checkEachItem, type Violation } from '../violation';
 
-const MIN_PERCENTAGE = 25;
-const MAX_PERCENTAGE = 40;
+const MIN_NULL_SIGNAL_PERCENTAGE = 25;
+const MAX_NULL_SIGNAL_PERCENTAGE = 40;
 
 export function getNullSignalPercentage(
   items: readonly ScoredItem[],
@@ -34,8 +34,8 @@ export function checkNullSignals(bank: ContentBank): Violation[] {
     for (const level of LEVELS) {
       for (const audience of LEARNER_AUDIENCES) {
         const percentage = getNullSignalPercentage(items, level, audience);
-        if (percentage < MIN_PERCENTAGE || percentage > MAX_PERCENTAGE) {
-          const message = `level ${level} ${audience} null-signal share is ${formatPercentage(percentage)}, expected ${MIN_PERCENTAGE}-${MAX_PERCENTAGE}%`;
+        if (percentage < MIN_NULL_SIGNAL_PERCENTAGE || percentage > MAX_NULL_SIGNAL_PERCENTAGE) {
+          const message = `level ${level} ${audience} null-signal share is ${formatPercentage(percentage)}, expected ${MIN_NULL_SIGNAL_PERCENTAGE}-${MAX_NULL_SIGNAL_PERCENTAGE}%`;
           violations.push({ scope: skill, ids: [], message });
         }
       }

@@ -2,7 +2,7 @@ import { isForAudience } from '@/lib/content/audience';
 import { LEARNER_AUDIENCES } from '@/lib/content/constants';
 import type { ContentBank, Path, PracticeStep, ScoredItem } from '@/lib/content/schema';
 
-import { countDistinctValues, getIds } from '../collections';
+import { countAudienceRecords, countDistinctValues, getIds } from '../collections';
 import type { Violation } from '../violation';
 
 const MIN_STEP_COUNT = 7;
@@ -33,9 +33,11 @@ function getPracticeErrors(
   }
   const items = step.itemIds.flatMap((id) => itemsById.get(id) ?? []);
   for (const audience of LEARNER_AUDIENCES) {
-    const count = items.filter((item) => isForAudience(item, audience)).length;
-    if (isForAudience(path, audience) && count < MIN_ITEMS_PER_AUDIENCE) {
-      errors.push(`${count} items for ${audience}, expected at least ${MIN_ITEMS_PER_AUDIENCE}`);
+    const itemCount = countAudienceRecords(items, audience);
+    if (isForAudience(path, audience) && itemCount < MIN_ITEMS_PER_AUDIENCE) {
+      errors.push(
+        `${itemCount} items for ${audience}, expected at least ${MIN_ITEMS_PER_AUDIENCE}`,
+      );
     }
   }
   return errors.map((error) => `step ${step.id}: ${error}`);

@@ -18,6 +18,7 @@ import { checkMediaFiles } from './mediaFiles';
 import { checkNearDuplicates } from './nearDuplicates';
 import { checkNullSignals } from './nullSignals';
 import { checkOptions } from './options';
+import { checkPairBalance } from './pairBalance';
 import { checkPaths } from './paths';
 import { checkSides } from './sides';
 import { checkStories } from './stories';
@@ -43,6 +44,7 @@ const BANK_CHECKS: readonly ((bank: ContentBank) => Violation[])[] = [
   checkVariantCoverage,
   checkNullSignals,
   checkKindShares,
+  checkPairBalance,
   checkChatShare,
   checkHeuristics,
   checkItemCounts,

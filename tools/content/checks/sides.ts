@@ -1,6 +1,7 @@
+import { isVideoPath } from '@/lib/content/mediaPaths';
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
-import { getMediaAssets, isTextItem, isVideoAsset } from '../items';
+import { getMediaAssets, isTextItem } from '../items';
 import { checkEachItem, type Violation } from '../violation';
 
 const SIDE_FIELDS = ['sceneB', 'mediaAsset', 'description', 'mediaAssetB', 'descriptionB'] as const;
@@ -26,7 +27,7 @@ export function checkSides(bank: ContentBank): Violation[] {
       if (!isRequired && item[field]) messages.push(`${field} is not allowed for ${itemType}`);
     }
     for (const asset of getMediaAssets(item)) {
-      if (isVideoAsset(asset) !== (item.mediaType === 'video')) {
+      if (isVideoPath(asset) !== (item.mediaType === 'video')) {
         messages.push(`${asset} does not match mediaType ${item.mediaType}`);
       }
     }

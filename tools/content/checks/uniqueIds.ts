@@ -1,6 +1,6 @@
+import { groupByKey } from '@/lib/arrays';
 import type { ContentBank } from '@/lib/content/schema';
 
-import { groupValues } from '../collections';
 import { getAllItems } from '../items';
 import { getItemScope, type Scope, type Violation } from '../violation';
 
@@ -8,7 +8,7 @@ function findDuplicateIds<T extends { id: string }>(
   records: readonly T[],
   getScope: (record: T) => Scope,
 ): Violation[] {
-  return [...groupValues(records, (record) => record.id)]
+  return [...groupByKey(records, (record) => record.id)]
     .filter(([, group]) => group.length > 1)
     .flatMap(([id, group]) =>
       [...new Set(group.map(getScope))].map((scope) => ({

@@ -1,22 +1,22 @@
+import { groupByKey } from '@/lib/arrays';
 import { SKILLS } from '@/lib/content/constants';
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
-import { countDistinctValues, getIds, groupValues } from '../collections';
-import { getSkillItems } from '../items';
-import { formatPercentage, getPercentage } from '../statistics';
+import { getElement } from '../../shared/lookup';
+import { formatPercentage, getPercentage } from '../../shared/statistics';
+import { countDistinctValues, getIds } from '../collections';
+import { getFullCreditOptions, getSkillItems } from '../items';
 import type { Violation } from '../violation';
 
 const MIN_GROUPED_PERCENTAGE = 85;
 const SHARED_FIELDS = ['skill', 'audience', 'kind'] as const;
 
-type VariantGroup = [ScoredItem, ...ScoredItem[]];
-
-function getVariantGroups(items: readonly ScoredItem[]): VariantGroup[] {
+function getVariantGroups(items: readonly ScoredItem[]): ScoredItem[][] {
   const groupedItems = items.filter((item) => item.variantGroupId !== undefined);
-  return [...groupValues(groupedItems, (item) => item.variantGroupId).values()];
+  return [...groupByKey(groupedItems, (item) => item.variantGroupId).values()];
 }
 
-function getGroupErrors(group: VariantGroup): string[] {
+function getGroupErrors(group: ScoredItem[]): string[] {
   const errors = SHARED_FIELDS.filter(
     (field) => countDistinctValues(group.map((item) => item[field])) > 1,
   ).map((field) => `items differ in ${field}`);
@@ -26,8 +26,8 @@ function getGroupErrors(group: VariantGroup): string[] {
   if (countDistinctValues(group.map((item) => getIds(item.options).sort().join())) > 1) {
     errors.push('items differ in option ids');
   }
-  const bestOptions = group.flatMap((item) => item.options).filter((option) => option.credit === 1);
-  for (const { id } of group[0].options) {
+  const bestOptions = getFullCreditOptions(group);
+  for (const { id } of getElement(group, 0).options) {
     const bestCount = bestOptions.filter((option) => option.id === id).length;
     if (bestCount !== 1) errors.push(`option ${id} is best ${bestCount} times, expected once`);
   }
@@ -45,13 +45,14 @@ export function getGroupedPercentage(items: readonly ScoredItem[]): number {
 }
 
 export function checkVariantGroups(bank: ContentBank): Violation[] {
-  return getVariantGroups(bank.scoredItems).flatMap((group) =>
-    getGroupErrors(group).map((error) => ({
-      scope: group[0].skill,
+  return getVariantGroups(bank.scoredItems).flatMap((group) => {
+    const { skill, variantGroupId } = getElement(group, 0);
+    return getGroupErrors(group).map((error) => ({
+      scope: skill,
       ids: getIds(group),
-      message: `variant group ${group[0].variantGroupId}: ${error}`,
-    })),
-  );
+      message: `variant group ${variantGroupId}: ${error}`,
+    }));
+  });
 }
 
 export function checkVariantCoverage(bank: ContentBank): Violation[] {

@@ -1,7 +1,7 @@
+import { sumValues } from '@/lib/arrays';
 import type { ContentBank } from '@/lib/content/schema';
 
 import { getAllItems, isTextItem } from '../items';
-import { getSum } from '../statistics';
 import { countSceneWords, getScenes, splitWords } from '../text';
 import { checkEachItem, type Violation } from '../violation';
 
@@ -20,7 +20,7 @@ export function checkExplanationLengths(bank: ContentBank): Violation[] {
 export function checkSceneLengths(bank: ContentBank): Violation[] {
   return checkEachItem([...bank.scoredItems.filter(isTextItem), ...bank.outLoudItems], (item) => {
     const wordCounts = getScenes(item).map(countSceneWords);
-    const totalWordCount = getSum(wordCounts);
+    const totalWordCount = sumValues(wordCounts);
     if (totalWordCount < MIN_SCENE_WORDS_PER_ITEM) {
       return [
         `scene text has ${totalWordCount} words, expected at least ${MIN_SCENE_WORDS_PER_ITEM}`,

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { getElement } from '../page/lookup';
+import { getElement } from '../../shared/lookup';
 import { parseScenes } from '../sceneSchema';
 import { HashFile } from './hashFile';
 

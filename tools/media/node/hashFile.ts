@@ -5,8 +5,9 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { MEDIA_DIRECTORY } from '../../shared/directories';
 import type { Scene } from '../sceneSchema';
-import { DEFAULT_OUTPUT_DIRECTORY, getOutputPaths } from './outputPaths';
+import { getOutputPaths } from './outputPaths';
 import { computeSceneHash } from './sceneHash';
 
 const hashesSchema = z.record(z.string(), z.string());
@@ -20,7 +21,7 @@ export class HashFile {
   ) {
     const { dir: sceneDirectory, name } = path.parse(sceneFilePath);
     // The committed hashes describe the default output directory; any other directory has its own.
-    const isDefaultOutput = path.resolve(outputDirectory) === DEFAULT_OUTPUT_DIRECTORY;
+    const isDefaultOutput = path.resolve(outputDirectory) === MEDIA_DIRECTORY;
     this.filePath = path.join(isDefaultOutput ? sceneDirectory : outputDirectory, `${name}.hashes`);
   }
 

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { DEFAULT_OUTPUT_DIRECTORY } from './outputPaths';
+import { MEDIA_DIRECTORY } from '../../shared/directories';
 import { isRasterizer, RASTERIZER_NAMES, type Rasterizer } from './rasterizers';
 
 const USAGE = `Usage: npm run media:render -- --source-directory DIR [options] [scene files...]
@@ -51,7 +51,7 @@ export function parseOptions(args: string[]): Options {
   if (values.draft && !outputDirectory) throw new Error('--draft requires --output-directory');
   return {
     sourceDirectory,
-    outputDirectory: outputDirectory ?? DEFAULT_OUTPUT_DIRECTORY,
+    outputDirectory: outputDirectory ?? MEDIA_DIRECTORY,
     sceneFilePaths: positionals,
     rasterizer,
     contactSheetPath: values['contact-sheet'],

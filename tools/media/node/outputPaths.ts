@@ -1,18 +1,14 @@
 import path from 'node:path';
 
-import type { Scene } from '../sceneSchema';
+import { getPosterPath } from '@/lib/content/mediaPaths';
 
-export const DEFAULT_OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../assets/media');
+import type { Scene } from '../sceneSchema';
 
 export function getMediaPath(scene: Scene, outputDirectory: string): string {
   return path.join(outputDirectory, `${scene.name}.${scene.video ? 'mp4' : 'webp'}`);
 }
 
-export function getPosterPath(scene: Scene, outputDirectory: string): string {
-  return path.join(outputDirectory, `${scene.name}-poster.webp`);
-}
-
 export function getOutputPaths(scene: Scene, outputDirectory: string): string[] {
   const mediaPath = getMediaPath(scene, outputDirectory);
-  return scene.video ? [mediaPath, getPosterPath(scene, outputDirectory)] : [mediaPath];
+  return scene.video ? [mediaPath, getPosterPath(mediaPath)] : [mediaPath];
 }

@@ -2,6 +2,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getErrorMessage } from '../../shared/errors';
 import { parseScenes, type Scene } from '../sceneSchema';
 
 const SCENE_DIRECTORY = path.resolve(__dirname, '../scenes');
@@ -23,7 +24,7 @@ function readSceneFile(sceneFilePath: string): Scene[] {
   try {
     return parseScenes(readFileSync(sceneFilePath, 'utf8'));
   } catch (error) {
-    throw new Error(`${sceneFilePath}: ${error instanceof Error ? error.message : error}`);
+    throw new Error(`${sceneFilePath}: ${getErrorMessage(error)}`);
   }
 }
 

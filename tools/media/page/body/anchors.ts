@@ -9,7 +9,7 @@ import { getDominantBoneName, type ControlMesh } from '../mesh/controlMesh';
 
 const FORWARD = new Vector3(0, 0, 1);
 const BACKWARD = new Vector3(0, 0, -1);
-const ARM_BONE = /UpperArm|Forearm|Hand|Finger/;
+const ARM_BONE_PATTERN = /UpperArm|Forearm|Hand|Finger/;
 const CHEST_BELOW_SHOULDERS_CM = 8;
 const WAIST_ABOVE_HIP_JOINTS_CM = 10;
 const MOUTH_FROM_EYES_CM = new Vector3(0, -6, -4);
@@ -21,7 +21,7 @@ export type BodyAnchors = Record<BodyAnchorName, { boneName: string; offset: Vec
 /** Returns the outermost intersection of `ray` with the head or the torso. */
 function findSurfacePoint(mesh: ControlMesh, ray: Ray): Vector3 {
   const isArmVertex = mesh.sourceIndices.map((sourceIndex) =>
-    ARM_BONE.test(getDominantBoneName(mesh.source, sourceIndex)),
+    ARM_BONE_PATTERN.test(getDominantBoneName(mesh.source, sourceIndex)),
   );
   let outermost = ray.origin;
   for (const { part, vertexIndices } of mesh.triangles) {

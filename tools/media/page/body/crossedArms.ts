@@ -14,21 +14,25 @@ function computeThirdComponent(length: number, first: number, second: number): n
 
 /** Returns the directions that put the wrist against the torso, `wristRiseRadii` above the elbow. */
 export function computeCrossedArm(
-  body: BodyDimensions,
+  dimensions: BodyDimensions,
   wristRiseRadii: number,
 ): Pick<FreeArmPose, 'upperArm' | 'forearm'> {
-  const wristRiseCm = wristRiseRadii * body.forearmRadiusCm;
-  const wristForwardCm = body.torsoFrontCm + body.forearmRadiusCm + TORSO_CLEARANCE_CM;
+  const wristRiseCm = wristRiseRadii * dimensions.forearmRadiusCm;
+  const wristForwardCm = dimensions.torsoFrontCm + dimensions.forearmRadiusCm + TORSO_CLEARANCE_CM;
   const elbowForwardCm = wristForwardCm - WRIST_AHEAD_OF_ELBOW_CM - SHOULDER_PROTRACTION_CM;
   const forearmSpanCm = computeThirdComponent(
-    body.forearmLengthCm,
+    dimensions.forearmLengthCm,
     wristRiseCm,
     WRIST_AHEAD_OF_ELBOW_CM,
   );
   // The wrist ends at the surface of the opposite upper arm.
-  const elbowDistanceCm = forearmSpanCm + body.upperArmRadiusCm + WRIST_CLEARANCE_CM;
-  const elbowInwardCm = (body.shoulderWidthCm - elbowDistanceCm) / 2;
-  const elbowDropCm = computeThirdComponent(body.upperArmLengthCm, elbowInwardCm, elbowForwardCm);
+  const elbowDistanceCm = forearmSpanCm + dimensions.upperArmRadiusCm + WRIST_CLEARANCE_CM;
+  const elbowInwardCm = (dimensions.shoulderWidthCm - elbowDistanceCm) / 2;
+  const elbowDropCm = computeThirdComponent(
+    dimensions.upperArmLengthCm,
+    elbowInwardCm,
+    elbowForwardCm,
+  );
   return {
     upperArm: [-elbowInwardCm, -elbowDropCm, elbowForwardCm],
     forearm: [-forearmSpanCm, wristRiseCm, WRIST_AHEAD_OF_ELBOW_CM],

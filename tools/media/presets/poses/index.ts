@@ -1,5 +1,6 @@
 import type { Vector3Tuple } from 'three';
 
+import { getEntry } from '../../../shared/lookup';
 import { CONTACT_POSES } from './contactPoses';
 import { GESTURES } from './gestures';
 import { HOLDING_POSES } from './holdingPoses';
@@ -38,7 +39,5 @@ export const POSES: Record<string, Pose> = Object.fromEntries(
 );
 
 export function getPose(name: string): Pose {
-  const pose = POSES[name];
-  if (!pose) throw new Error(`Unknown pose "${name}"`);
-  return pose;
+  return getEntry(POSES, name);
 }

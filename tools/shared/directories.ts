@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
 export const CONTENT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content');
 export const MEDIA_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/media');
