@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -11,6 +11,10 @@ const SCENE_JSON = JSON.stringify([
 ]);
 const scene = getElement(parseScenes(SCENE_JSON), 0);
 let outputDirectory: string;
+
+function readRecordedNames(): string[] {
+  return Object.keys(JSON.parse(readFileSync(path.join(outputDirectory, 'body.hashes'), 'utf8')));
+}
 
 function openHashFile(): HashFile {
   return new HashFile('body.json', outputDirectory);
@@ -51,4 +55,24 @@ test('recording a scene keeps the hashes of other scenes', () => {
   openHashFile().recordScene(scene);
   openHashFile().recordScene({ ...scene, name: 'shrug' });
   expect(openHashFile().isUpToDate(scene)).toBe(true);
+});
+
+describe('removeStaleHashes', () => {
+  beforeEach(() => openHashFile().recordScene(scene));
+
+  test('keeps the hash of a scene that is still in the scene file', () => {
+    openHashFile().removeStaleHashes([{ scene, sceneFilePath: 'body.json' }]);
+    expect(readRecordedNames()).toEqual(['nod']);
+  });
+
+  test('removes the hash of a deleted scene', () => {
+    openHashFile().recordScene({ ...scene, name: 'shrug' });
+    openHashFile().removeStaleHashes([{ scene, sceneFilePath: 'body.json' }]);
+    expect(readRecordedNames()).toEqual(['nod']);
+  });
+
+  test('removes the hash of a scene that moved to another scene file', () => {
+    openHashFile().removeStaleHashes([{ scene, sceneFilePath: 'group.json' }]);
+    expect(readRecordedNames()).toEqual([]);
+  });
 });

@@ -8,9 +8,17 @@ import { z } from 'zod';
 import { MEDIA_DIRECTORY } from '../../shared/directories';
 import type { Scene } from '../sceneSchema';
 import { getOutputPaths } from './outputPaths';
+import type { SceneEntry } from './sceneFiles';
 import { computeSceneHash } from './sceneHash';
 
 const hashesSchema = z.record(z.string(), z.string());
+
+function getHashFilePath(sceneFilePath: string, outputDirectory: string): string {
+  const { dir: sceneDirectory, name } = path.parse(sceneFilePath);
+  // The committed hashes describe the default output directory; any other directory has its own.
+  const isDefaultOutput = path.resolve(outputDirectory) === MEDIA_DIRECTORY;
+  return path.join(isDefaultOutput ? sceneDirectory : outputDirectory, `${name}.hashes`);
+}
 
 export class HashFile {
   private readonly filePath: string;
@@ -19,10 +27,7 @@ export class HashFile {
     sceneFilePath: string,
     private readonly outputDirectory: string,
   ) {
-    const { dir: sceneDirectory, name } = path.parse(sceneFilePath);
-    // The committed hashes describe the default output directory; any other directory has its own.
-    const isDefaultOutput = path.resolve(outputDirectory) === MEDIA_DIRECTORY;
-    this.filePath = path.join(isDefaultOutput ? sceneDirectory : outputDirectory, `${name}.hashes`);
+    this.filePath = getHashFilePath(sceneFilePath, outputDirectory);
   }
 
   isUpToDate(scene: Scene): boolean {
@@ -33,7 +38,24 @@ export class HashFile {
   }
 
   recordScene(scene: Scene): void {
-    const hashes = { ...this.readHashes(), [scene.name]: computeSceneHash(scene) };
+    this.writeHashes({ ...this.readHashes(), [scene.name]: computeSceneHash(scene) });
+  }
+
+  /** Removes the hash of every scene that `entries` does not assign to this hash file. */
+  removeStaleHashes(entries: readonly SceneEntry[]): void {
+    const sceneNames = entries
+      .filter(
+        (entry) => getHashFilePath(entry.sceneFilePath, this.outputDirectory) === this.filePath,
+      )
+      .map((entry) => entry.scene.name);
+    const recordedHashes = Object.entries(this.readHashes());
+    const currentHashes = recordedHashes.filter(([name]) => sceneNames.includes(name));
+    if (currentHashes.length < recordedHashes.length) {
+      this.writeHashes(Object.fromEntries(currentHashes));
+    }
+  }
+
+  private writeHashes(hashes: Record<string, string>): void {
     const sortedNames = Object.keys(hashes).sort();
     mkdirSync(path.dirname(this.filePath), { recursive: true });
     writeFileSync(this.filePath, `${JSON.stringify(hashes, sortedNames, 2)}\n`);
