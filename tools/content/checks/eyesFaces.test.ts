@@ -20,10 +20,12 @@ test('accepts distinguishable feelings', () => {
   expect(checkOptionIds(['happy', 'sad', 'angry', 'afraid'])).toBe('');
 });
 
-test('rejects confusable feelings', () => {
-  expect(checkOptionIds(['happy', 'sad', 'angry', 'disgusted'])).toContain(
-    'both angry and disgusted',
-  );
+test.each([
+  ['angry', 'disgusted'],
+  ['happy', 'tired'],
+  ['sad', 'embarrassed'],
+])('rejects the confusable feelings %s and %s', (firstId, secondId) => {
+  expect(checkOptionIds([firstId, secondId])).toContain(`both ${firstId} and ${secondId}`);
 });
 
 test('rejects an option id that is not a feeling', () => {

@@ -42,6 +42,8 @@ const CONFUSABLE_FEELINGS = [
   ['bored', 'tired'],
   ['interested', 'polite'],
   ['concentrating', 'angry'],
+  ['happy', 'tired'],
+  ['sad', 'embarrassed'],
 ] as const;
 
 export function checkEyesFacesOptions(bank: ContentBank): Violation[] {
