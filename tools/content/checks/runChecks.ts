@@ -23,11 +23,13 @@ import { checkPaths } from './paths';
 import { checkSides } from './sides';
 import { checkStories } from './stories';
 import { checkUniqueIds } from './uniqueIds';
+import { checkUniqueTitles } from './uniqueTitles';
 import { checkVariantGroups, checkVariantCoverage } from './variantGroups';
 import { checkExplanationLengths, checkSceneLengths } from './wordCounts';
 
 const BANK_CHECKS: readonly ((bank: ContentBank) => Violation[])[] = [
   checkUniqueIds,
+  checkUniqueTitles,
   checkOptions,
   checkErrorTypes,
   checkSides,
