@@ -5,6 +5,7 @@ import type {
   GlossaryEntry,
   Option,
   OutLoudItem,
+  Path,
   Scene,
   ScoredItem,
   Story,
@@ -148,6 +149,19 @@ export function createGlossaryEntry(overrides: Partial<GlossaryEntry> = {}): Glo
     meanings: ['Meaning'],
     misreadings: ['Misreading'],
     searchTerms: [],
+    ...overrides,
+  };
+}
+
+export function createPath(overrides: Partial<Path> = {}): Path {
+  return {
+    id: 'path-1',
+    title: 'Title',
+    summary: 'Summary',
+    audience: 'adult',
+    skill: 'tone',
+    icon: 'quote',
+    steps: [{ id: 'step-1', type: 'practice', title: 'Title', itemIds: ['item-1'] }],
     ...overrides,
   };
 }

@@ -25,7 +25,19 @@ test('accepts a banned phrase in dialogue', () => {
   expect(checkBannedPhrases(createItemBank(createItem({ scene })))).toEqual([]);
 });
 
-test('accepts a banned phrase in a quotation', () => {
-  const item = createItem({ explanation: 'Her “obviously” carries the joke.' });
-  expect(checkBannedPhrases(createItemBank(item))).toEqual([]);
+test.each(['“it’s obviously fine”', `"it's obviously fine"`])(
+  'accepts a banned phrase in the quotation %s',
+  (quotation) => {
+    const item = createItem({ explanation: `Her ${quotation} carries the joke.` });
+    expect(checkBannedPhrases(createItemBank(item))).toEqual([]);
+  },
+);
+
+test.each([
+  '“Fine” obviously means “no”.',
+  '"Fine" obviously means "no".',
+  'It’s obviously Ana’s.',
+  "It's obviously Ana's.",
+])('rejects the unquoted banned phrase in %s', (explanation) => {
+  expect(checkBannedPhrases(createItemBank(createItem({ explanation })))).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import type { Path, PathStep } from '@/lib/content/schema';
 
-import { createBank, createItem, createList, joinMessages } from '../fixtures';
+import { createBank, createItem, createList, createPath, joinMessages } from '../fixtures';
 import { checkPaths } from './paths';
 
 const ITEM_IDS = ['a', 'b', 'c'];
@@ -20,16 +20,7 @@ function createSteps(stepCount: number, itemIds = ITEM_IDS): PathStep[] {
 }
 
 function checkPath(overrides: Partial<Path>): string {
-  const path: Path = {
-    id: 'path-1',
-    title: 'Title',
-    summary: 'Summary',
-    audience: 'adult',
-    skill: 'tone',
-    icon: 'quote',
-    steps: createSteps(7),
-    ...overrides,
-  };
+  const path = createPath({ steps: createSteps(7), ...overrides });
   const scoredItems = ITEM_IDS.map((id) => createItem({ id, audience: 'adult' }));
   return joinMessages(checkPaths(createBank({ scoredItems, paths: [path] })));
 }
