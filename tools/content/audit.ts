@@ -1,12 +1,12 @@
 // Usage: npm run content:audit [-- --skill NAME]
 import { parseArgs } from 'node:util';
 
-import { MEDIA_DIRECTORY } from '../shared/directories';
 import { formatScopeFigures } from './auditFigures';
 import { auditBundledContent } from './bundledContent';
 import { parseEnumValue, runCommand } from './commandLine';
 import { readFileSizes } from './files';
 import { formatViolation, type Scope, SCOPES } from './violation';
+import { MEDIA_DIRECTORY } from '../shared/directories';
 
 function runAudit(): number {
   const { values } = parseArgs({ options: { skill: { type: 'string' } } });

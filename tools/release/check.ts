@@ -1,10 +1,10 @@
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY } from '../shared/directories';
-import { getErrorMessage } from '../shared/errors';
 import { checkAutolinking } from './autolinking';
 import { checkBundle, formatMegabytes, readBundles } from './bundles';
 import { checkPrebuild } from './prebuild';
+import { PROJECT_DIRECTORY } from '../shared/directories';
+import { getErrorMessage } from '../shared/errors';
 
 /** Returns one message for each violation. */
 type Check = () => string[] | Promise<string[]>;

@@ -1,6 +1,6 @@
-import { getMean, getPercentage } from '../../shared/statistics';
 import type { Answer } from './parseAnswers';
 import type { ReviewType } from './types';
+import { getMean, getPercentage } from '../../shared/statistics';
 
 interface Score {
   answerCount: number;

@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import { isVideoPath } from '@/lib/content/mediaPaths';
 
-import { MEDIA_DIRECTORY } from '../../shared/directories';
 import type { ImagePanel } from './types';
+import { MEDIA_DIRECTORY } from '../../shared/directories';
 
 const GRID_COLUMN_COUNT = 4;
 const GRID_ROW_COUNT = 4;

@@ -4,13 +4,13 @@ import path from 'node:path';
 import type { ContentBank } from '@/lib/content/schema';
 import { createSeededRandom } from '@/lib/random';
 
-import { MEDIA_DIRECTORY } from '../../shared/directories';
 import { assignSheets } from './assignSheets';
 import { createQuestions } from './createQuestions';
 import { getImageFileName, KEY_FILE_NAME, SHEETS_DIRECTORY_NAME } from './fileNames';
 import { formatSheet } from './formatSheet';
 import { answerKeySchema, type Question, type ReviewSelection, type ReviewType } from './types';
 import { writeImage } from './writeImage';
+import { MEDIA_DIRECTORY } from '../../shared/directories';
 
 interface ReviewRequest {
   type: ReviewType;

@@ -3,8 +3,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { MEDIA_DIRECTORY } from '../../shared/directories';
 import { isRasterizer, RASTERIZER_NAMES, type Rasterizer } from './rasterizers';
+import { MEDIA_DIRECTORY } from '../../shared/directories';
 
 const USAGE = `Usage: npm run media:render -- --source-directory DIR [options] [scene files...]
   --output-directory DIR   default: assets/media

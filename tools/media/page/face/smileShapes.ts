@@ -4,8 +4,8 @@ import { MathUtils, Vector3 } from 'three';
 
 import { getElement } from '../../../shared/lookup';
 import { computeFalloff } from '../math';
-import type { ControlMesh, Shape } from '../mesh/controlMesh';
 import type { Landmarks } from './landmarks';
+import type { ControlMesh, Shape } from '../mesh/controlMesh';
 
 const CORNER_OUTWARD_CM = 0.8;
 const CORNER_UP_CM = 0.88;

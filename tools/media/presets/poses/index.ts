@@ -1,11 +1,11 @@
 import type { Vector3Tuple } from 'three';
 
-import { getEntry } from '../../../shared/lookup';
 import { CONTACT_POSES } from './contactPoses';
 import { GESTURES } from './gestures';
 import { HOLDING_POSES } from './holdingPoses';
 import { POSTURES } from './postures';
 import type { Pose } from './types';
+import { getEntry } from '../../../shared/lookup';
 
 const MIRRORED_GAZES = {
   leftWrist: 'rightWrist',
