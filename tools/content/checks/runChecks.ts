@@ -22,12 +22,14 @@ import { checkPairBalance } from './pairBalance';
 import { checkPaths } from './paths';
 import { checkSides } from './sides';
 import { checkStories } from './stories';
+import { checkStraightQuotes } from './straightQuotes';
 import { checkUniqueIds } from './uniqueIds';
 import { checkUniqueTitles } from './uniqueTitles';
 import { checkVariantGroups, checkVariantCoverage } from './variantGroups';
 import { checkExplanationLengths, checkSceneLengths } from './wordCounts';
 
 const BANK_CHECKS: readonly ((bank: ContentBank) => Violation[])[] = [
+  checkStraightQuotes,
   checkUniqueIds,
   checkUniqueTitles,
   checkOptions,
