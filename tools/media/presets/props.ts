@@ -4,7 +4,15 @@ export const TABLE_HEIGHT_CM = 72;
 export const COUNTER_HEIGHT_CM = 102;
 
 export const CHAIR_NAMES = ['diningChair', 'schoolChair'] as const;
-const HELD_PROP_NAMES = ['phone', 'cup', 'notebook', 'card', 'ticket', 'passport'] as const;
+const HELD_PROP_NAMES = [
+  'phone',
+  'cup',
+  'notebook',
+  'openNotebook',
+  'card',
+  'ticket',
+  'passport',
+] as const;
 export const PROP_NAMES = [
   ...CHAIR_NAMES,
   ...HELD_PROP_NAMES,

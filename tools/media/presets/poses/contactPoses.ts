@@ -5,13 +5,13 @@ import type { AnchoredArmPose, CrossedArmPose, Pose } from './types';
 const UPPER_CROSSED_ARM: CrossedArmPose = {
   wristRiseRadii: 1.3,
   fingers: [-0.9, 0.3, -0.36],
-  palmNormal: [0.4, -0.3, -1],
+  palmNormal: [0.4, -0.38, -1],
   handShape: 'cupped',
 };
 /** Passes under the opposite elbow. */
 const LOWER_CROSSED_ARM: CrossedArmPose = {
   wristRiseRadii: -1,
-  fingers: [-0.55, 0, -0.85],
+  fingers: [-0.62, 0, -0.8],
   palmNormal: [0.7, 0.3, -0.6],
   handShape: 'relaxed',
 };
@@ -33,24 +33,24 @@ const BEHIND_BACK_ARM: AnchoredArmPose = {
 };
 const LAP_ARM: AnchoredArmPose = {
   anchor: 'thigh',
-  offsetCm: [0, 9, 0],
+  offsetCm: [0, 8, 0],
   elbow: [0.5, -0.3, -1],
-  fingers: [-0.25, -0.15, 1],
+  fingers: [-0.5, -0.15, 1],
   palmNormal: [0, -1, 0],
   handShape: 'relaxed',
 };
 const TABLE_ARM: AnchoredArmPose = {
   anchor: 'table',
-  offsetCm: [12, 1.5, 45],
-  elbow: [1, -0.8, -0.2],
-  fingers: [-0.55, -0.03, 1],
-  palmNormal: [-0.1, -1, 0],
-  handShape: 'flat',
+  offsetCm: [10, 0.9, 41],
+  elbow: [0.6, -1, -0.1],
+  fingers: [-0.9, 0.1, 0.8],
+  palmNormal: [-0.15, -1, -0.1],
+  handShape: 'resting',
 };
 const COUNTER_ARM: AnchoredArmPose = {
   ...TABLE_ARM,
   anchor: 'counter',
-  offsetCm: [16, 1.5, 35],
+  offsetCm: [13, 0.9, 35],
   elbow: [0.4, -0.5, -1],
 };
 
@@ -106,7 +106,7 @@ export const CONTACT_POSES: Record<string, Pose> = {
         elbow: [0.6, -1, -0.2],
         fingers: [-0.85, 0.1, 0.5],
         palmNormal: [-0.3, 0.6, -0.7],
-        handShape: 'grip',
+        handShape: 'beckoning',
       },
       R: {
         anchor: 'belly',
@@ -142,7 +142,7 @@ export const CONTACT_POSES: Record<string, Pose> = {
     arms: {
       R: {
         anchor: 'chest',
-        offsetCm: [4, 2.5, 0.8],
+        offsetCm: [4, 2.5, 0.7],
         elbow: [0.35, -1, 0.35],
         fingers: [-0.75, 0.6, -0.28],
         palmNormal: [0.05, -0.4, -1],
@@ -167,11 +167,11 @@ export const CONTACT_POSES: Record<string, Pose> = {
     arms: {
       R: {
         anchor: 'mouth',
-        offsetCm: [1.5, -10, 2],
+        offsetCm: [2.6, -9.3, 2.4],
         elbow: [0.25, -1, 0.3],
-        fingers: [-0.3, 1, 0],
+        fingers: [-0.45, 0.9, -0.1],
         palmNormal: [-0.6, -0.15, -0.8],
-        handShape: 'looseFist',
+        handShape: 'chinRest',
       },
     },
   },
@@ -229,10 +229,10 @@ export const CONTACT_POSES: Record<string, Pose> = {
   handsOnLap: { arms: { L: LAP_ARM, R: LAP_ARM } },
   forearmsOnTable: {
     boneDegrees: { Spine: [6, 0, 0], Spine1: [4, 0, 0], Head: [-10, 0, 0] },
-    arms: { L: TABLE_ARM, R: { ...TABLE_ARM, offsetCm: [13, 1.5, 48] } },
+    arms: { L: TABLE_ARM, R: { ...TABLE_ARM, offsetCm: [10, 0.9, 47], fingers: [-0.7, 0.1, 0.9] } },
   },
   handsOnCounter: {
     boneDegrees: { Spine: [4, 0, 0], Head: [-4, 0, 0] },
-    arms: { L: COUNTER_ARM, R: COUNTER_ARM },
+    arms: { L: COUNTER_ARM, R: { ...COUNTER_ARM, offsetCm: [12, 0.9, 38] } },
   },
 };

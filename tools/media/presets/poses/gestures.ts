@@ -3,24 +3,24 @@ import type { ArmPose, Pose } from './types';
 
 const EXPLAINING_ARM: ArmPose = {
   upperArm: [0.15, -1, 0.15],
-  forearm: [0.1, 0.35, 1],
-  fingers: [0.4, 0.3, 1],
+  forearm: [0, 0.38, 1],
+  fingers: [-0.1, 0.15, 1],
   palmNormal: [-0.6, 1, 0],
-  handShape: 'relaxed',
+  handShape: 'offering',
 };
 const SHRUGGING_ARM: ArmPose = {
   upperArm: [0.15, -1, 0.05],
   forearm: [0.35, 0.4, 0.85],
   fingers: [0.7, 0.1, 0.7],
   palmNormal: [-0.2, 1, 0.3],
-  handShape: 'open',
+  handShape: 'offering',
 };
 const SMALL_SHRUG_ARM: ArmPose = {
   upperArm: [0.12, -1, 0],
   forearm: [0.3, -0.1, 0.9],
   fingers: [0.55, -0.1, 0.8],
   palmNormal: [-0.5, 1, 0.3],
-  handShape: 'relaxed',
+  handShape: 'offering',
 };
 const DEFENSIVE_ARM: ArmPose = {
   upperArm: [0.15, -1, 0.25],
@@ -33,7 +33,7 @@ const WAVING_ARM: ArmPose = {
   upperArm: [0.3, -1, 0.35],
   forearm: [0.2, 1, 0.4],
   fingers: [0.3, 1, 0.1],
-  palmNormal: [-0.15, 0, 1],
+  palmNormal: [-0.35, 0, 1],
   handShape: 'open',
 };
 const BECKONING_ARM: ArmPose = {
@@ -41,7 +41,7 @@ const BECKONING_ARM: ArmPose = {
   forearm: [0.25, 0.65, 0.8],
   fingers: [0.1, 0.9, 0.45],
   palmNormal: [-0.55, 0.4, -0.8],
-  handShape: 'grip',
+  handShape: 'beckoning',
 };
 const CLENCHED_ARM: ArmPose = {
   upperArm: [0.2, -1, -0.05],
@@ -132,7 +132,7 @@ export const GESTURES: Record<string, Pose> = {
         forearm: [0.55, 0.35, 0.75],
         fingers: [0.9, 0.15, 0.4],
         palmNormal: [-0.3, 0.8, 0.6],
-        handShape: 'flat',
+        handShape: 'offering',
       },
     },
   },

@@ -3,14 +3,14 @@ import type { ArmPose, Pose } from './types';
 
 const PHONE_ARM: ArmPose = {
   upperArm: [0.12, -1, 0.3],
-  forearm: [-0.3, 0.5, 0.85],
-  fingers: [-0.7, 0.45, 0.55],
+  forearm: [-0.32, 0.58, 0.85],
+  fingers: [-0.75, 0.38, 0.5],
   palmNormal: [-0.05, 0.7, -0.7],
-  handShape: 'cupped',
+  handShape: 'phoneGrip',
   heldProp: 'phone',
 };
 const OFFERING_ARM: ArmPose = {
-  upperArm: [0.15, -1, 0.45],
+  upperArm: [0.12, -1, 0.6],
   forearm: [-0.1, 0.28, 0.9],
   fingers: [-0.4, 0.5, 0.7],
   palmNormal: [-0.6, 0.4, -0.7],
@@ -28,9 +28,9 @@ export const HOLDING_POSES: Record<string, Pose> = {
         anchor: 'ear',
         offsetCm: [1.5, -10, 5],
         elbow: [0.3, -1, 0.5],
-        fingers: [0.2, 1, 0.05],
+        fingers: [0.15, 1, 0.2],
         palmNormal: [-1, 0.15, 0.15],
-        handShape: 'cupped',
+        handShape: 'phoneGrip',
         heldProp: 'phone',
       },
     },
@@ -38,11 +38,11 @@ export const HOLDING_POSES: Record<string, Pose> = {
   holdingCup: {
     arms: {
       R: {
-        upperArm: [0.14, -1, 0.2],
+        upperArm: [0.11, -1, 0.2],
         forearm: [-0.2, 0.4, 0.9],
         fingers: [-0.35, 0.05, 0.9],
         palmNormal: [-0.9, 0, -0.35],
-        handShape: 'grip',
+        handShape: 'cupGrip',
         heldProp: 'cup',
       },
     },
@@ -51,11 +51,11 @@ export const HOLDING_POSES: Record<string, Pose> = {
     arms: {
       R: {
         anchor: 'chest',
-        offsetCm: [9, -17, 8],
+        offsetCm: [0, -13.5, 7],
         elbow: [0.5, -1, 0],
-        fingers: [-0.95, 0.3, 0.15],
+        fingers: [-0.95, 0.35, 0.1],
         palmNormal: [-0.15, 0, -1],
-        handShape: 'flat',
+        handShape: 'edgeGrip',
         heldProp: 'notebook',
       },
     },
@@ -65,10 +65,12 @@ export const HOLDING_POSES: Record<string, Pose> = {
     arms: {
       R: {
         ...PHONE_ARM,
-        forearm: [-0.3, 0.25, 0.9],
-        fingers: [-0.85, 0.25, 0.4],
-        handShape: 'flat',
-        heldProp: 'notebook',
+        upperArm: [0.12, -1, 0.4],
+        forearm: [-0.3, 0.42, 0.9],
+        fingers: [-0.85, -0.05, 0.3],
+        palmNormal: [-0.25, 0.65, -0.7],
+        handShape: 'resting',
+        heldProp: 'openNotebook',
       },
     },
     gaze: 'rightHand',

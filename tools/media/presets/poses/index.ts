@@ -14,7 +14,7 @@ const MIRRORED_GAZES = {
   rightHand: 'leftHand',
 } as const;
 
-function mirrorPose({ boneDegrees = {}, arms, gaze }: Pose): Pose {
+export function mirrorPose({ boneDegrees = {}, arms, gaze }: Pose): Pose {
   const boneEntries = Object.entries(boneDegrees).map(
     ([boneName, [pitch, yaw, roll]]): [string, Vector3Tuple] => [
       boneName.replace(/^[LR]_/, (prefix) => (prefix === 'L_' ? 'R_' : 'L_')),
