@@ -14,8 +14,8 @@ export function formatNumber(value: number): string {
 }
 
 /** Returns, for example, "1 moment" or "1,200 moments". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${count === 1 ? noun : `${noun}s`}`;
 }
 
 /** `isoText` is a local date or a timestamp. */

@@ -1,3 +1,5 @@
+import { sumValues } from './arrays';
+
 /** Returns a uniform value in [0, 1), like `Math.random`. */
 export type RandomSource = () => number;
 
@@ -39,7 +41,7 @@ export function pickWeightedValue<T>(
   getWeight: (value: T) => number,
   random: RandomSource,
 ): T | undefined {
-  const totalWeight = values.reduce((sum, value) => sum + getWeight(value), 0);
+  const totalWeight = sumValues(values.map(getWeight));
   let remainingWeight = random() * totalWeight;
   for (const value of values) {
     remainingWeight -= getWeight(value);

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Catalog } from '@/lib/content/catalog';
 import type { Services } from '@/lib/services';
 
+import { createActionContext, type ActionContext } from './actionContext';
 import { createLibraryActions, type LibraryActions } from './libraryActions';
 import { createLifecycleActions, type LifecycleActions } from './lifecycleActions';
 import { createProgressActions, type ProgressActions } from './progressActions';
@@ -14,7 +15,6 @@ import {
 } from './purchaseActions';
 import { createSessionActions, type SessionActions } from './sessionActions';
 import { createSettingsActions, type SettingsActions } from './settingsActions';
-import { createStoreContext, type StoreContext } from './storeContext';
 
 export type Actions = LifecycleActions &
   SessionActions &
@@ -24,7 +24,7 @@ export type Actions = LifecycleActions &
   PurchaseActions;
 
 export interface Stores extends Pick<
-  StoreContext,
+  ActionContext,
   'profileStore' | 'runtimeStore' | 'storageStatusStore'
 > {
   purchaseStore: StoreApi<PurchaseState>;
@@ -32,7 +32,7 @@ export interface Stores extends Pick<
 }
 
 export function createStores(services: Services, catalog: Catalog): Stores {
-  const context = createStoreContext(services, catalog);
+  const context = createActionContext(services, catalog);
   const purchaseStore = createStore(() => INITIAL_PURCHASE_STATE);
   return {
     profileStore: context.profileStore,

@@ -5,7 +5,7 @@ import {
   createProgress,
   createSchedule,
   createSession,
-  findChoiceItems,
+  findThreeCreditItems,
   NOON,
   PURCHASED,
   repeatCredit,
@@ -50,7 +50,7 @@ async function fillLevelTwoWindow(stores) {
 }
 
 describe('when the local date goes back a day after a level-up', () => {
-  async function travelBack() {
+  async function setClockToPreviousDay() {
     const settings = { streakDays: 4, lastPracticeDate: TODAY };
     const { device, stores } = await finishSessionsAt(['2027-01-09T00:30'], {
       ...QUALIFIED_BUYER,
@@ -63,14 +63,14 @@ describe('when the local date goes back a day after a level-up', () => {
   }
 
   test('20 full credits give no level-up', async () => {
-    expect((await travelBack()).skillProgress[0]).toMatchObject({
+    expect((await setClockToPreviousDay()).skillProgress[0]).toMatchObject({
       level: 2,
       recentCredits: repeatCredit(1),
     });
   });
 
   test('the streak stays at 5', async () => {
-    expect((await travelBack()).settings.streakDays).toBe(5);
+    expect((await setClockToPreviousDay()).settings.streakDays).toBe(5);
   });
 });
 
@@ -108,7 +108,7 @@ describe.each(['20:25', '00:05'])('a session at %s, when the UTC date can differ
   });
 
   test('does not make a review dated tomorrow due', async () => {
-    const reviewSchedules = findChoiceItems(1).map((item) =>
+    const reviewSchedules = findThreeCreditItems(1).map((item) =>
       createSchedule(item, { dueDate: '2027-01-09' }),
     );
     const { stores, device } = await finishSessionsAt([`${TODAY}T${time}`], { reviewSchedules });
@@ -161,7 +161,7 @@ test.each([
   ['2027-01-09T11:59', 'paused'],
   ['2027-01-09T12:00', 'done'],
 ])('at %s, a session paused since the previous noon is %s', async (time, expectedState) => {
-  const device = createTestDevice({ sessions: [createSession(findChoiceItems(2))] });
+  const device = createTestDevice({ sessions: [createSession(findThreeCreditItems(2))] });
   device.setTime(time);
   expect(getLastSession(await launchStores(device)).state).toBe(expectedState);
 });

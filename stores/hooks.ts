@@ -5,10 +5,10 @@ import type { StoreApi } from 'zustand/vanilla';
 import { getLearnerAudience } from '@/lib/content/audience';
 import type { LearnerAudience } from '@/lib/content/constants';
 import { canAccessContent, type LockableContent } from '@/lib/practice/access';
-import type { Profile, Settings } from '@/lib/storage/records';
+import type { Profile, Session, Settings } from '@/lib/storage/records';
 
+import type { RuntimeState } from './actionContext';
 import type { Actions, Stores } from './createStores';
-import type { RuntimeState } from './storeContext';
 
 export const StoresContext = createContext<Stores | null>(null);
 
@@ -54,6 +54,10 @@ export function useRuntimeState<T>(selector: (state: RuntimeState) => T): T {
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   return useProfile(({ settings }) => settings[name]);
+}
+
+export function useSession(sessionId: string): Session | undefined {
+  return useProfile(({ sessions }) => sessions.findLast(({ id }) => id === sessionId));
 }
 
 export function useLearnerAudience(): LearnerAudience {

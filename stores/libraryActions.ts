@@ -2,7 +2,7 @@ import { upsertRecord } from '@/lib/arrays';
 import { exceedsStorageLimit } from '@/lib/rehearsals';
 import type { Rehearsal } from '@/lib/storage/records';
 
-import type { StoreContext } from './storeContext';
+import type { ActionContext } from './actionContext';
 
 export type RehearsalSaveResult = 'saved' | 'storageFull';
 
@@ -13,7 +13,7 @@ export interface LibraryActions {
   toggleStoryBookmark: (storyId: string) => void;
 }
 
-export function createLibraryActions(context: StoreContext): LibraryActions {
+export function createLibraryActions(context: ActionContext): LibraryActions {
   const { services, profileStore, updateProfile } = context;
 
   function saveRehearsal(rehearsal: Rehearsal): RehearsalSaveResult {

@@ -1,9 +1,9 @@
 import { toLocalDate } from '@/lib/dates';
 import { clampFutureDates } from '@/lib/practice/clampFutureDates';
-import { closeExpiredSession, setSessionState } from '@/lib/practice/sessions';
+import { closeExpiredSession, applySessionState } from '@/lib/practice/sessions';
 
-import { changeOpenSession, revalidateOpenSession } from './openSession';
-import type { StoreContext } from './storeContext';
+import type { ActionContext } from './actionContext';
+import { saveOpenSession, revalidateOpenSession } from './openSession';
 
 export interface LifecycleActions {
   loadProfile: () => Promise<void>;
@@ -13,19 +13,19 @@ export interface LifecycleActions {
   dismissRepairNotice: () => void;
 }
 
-export function createLifecycleActions(context: StoreContext): LifecycleActions {
+export function createLifecycleActions(context: ActionContext): LifecycleActions {
   const { services, storage, profileStore, runtimeStore, storageStatusStore } = context;
 
   function refreshDate(): void {
     runtimeStore.setState({ today: toLocalDate(services.getCurrentTime()) });
-    changeOpenSession(context, closeExpiredSession);
+    saveOpenSession(context, closeExpiredSession);
   }
 
   return {
     async loadProfile() {
       profileStore.setState(await storage.loadProfile());
       context.updateProfile(clampFutureDates);
-      changeOpenSession(context, (session) => setSessionState(session, 'paused'));
+      saveOpenSession(context, (session) => applySessionState(session, 'paused'));
       revalidateOpenSession(context);
       refreshDate();
       runtimeStore.setState({ isLoaded: true });

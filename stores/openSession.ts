@@ -2,11 +2,11 @@ import { createEligibilityPredicate } from '@/lib/practice/access';
 import { removeIneligibleItems, updateOpenSession } from '@/lib/practice/sessions';
 import type { Session } from '@/lib/storage/records';
 
-import type { StoreContext } from './storeContext';
+import type { ActionContext } from './actionContext';
 
 /** Has no effect when no session is open. */
-export function changeOpenSession(
-  { updateProfile }: StoreContext,
+export function saveOpenSession(
+  { updateProfile }: ActionContext,
   update: (session: Session, now: Date) => Session,
 ): void {
   updateProfile(({ sessions }, now) => ({
@@ -15,9 +15,9 @@ export function changeOpenSession(
 }
 
 /** Call after any change to the audience, the entitlement or the content. */
-export function revalidateOpenSession(context: StoreContext): void {
+export function revalidateOpenSession(context: ActionContext): void {
   const isEligible = createEligibilityPredicate(context.profileStore.getState());
-  changeOpenSession(context, (session, now) =>
+  saveOpenSession(context, (session, now) =>
     removeIneligibleItems(session, context.catalog, isEligible, now),
   );
 }

@@ -1,7 +1,7 @@
 import { sumValues } from '@/lib/arrays';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import { getTotalXp } from '@/lib/practice/levels';
-import { createSession, findChoiceItems, PURCHASED } from '@/test/factories';
+import { createSession, findThreeCreditItems, PURCHASED } from '@/test/factories';
 import formatOneValues from '@/test/fixtures/profile-format-1.json';
 import {
   completeSession,
@@ -14,7 +14,7 @@ import {
   submitCredit,
 } from '@/test/testDevice';
 
-const items = findChoiceItems(5);
+const items = findThreeCreditItems(5);
 
 async function answerNextItem(stores) {
   stores.actions.showNextItem();
@@ -105,7 +105,7 @@ describe('a stored profile of format 1', () => {
     Object.entries(formatOneValues).map(([key, { data }]) => [key.replace('undertone/', ''), data]),
   );
 
-  test('opens whole', async () => {
+  test('loads every record', async () => {
     const device = createTestDevice(null);
     device.setTime('2027-01-08T18:00Z');
     for (const [key, value] of Object.entries(formatOneValues))

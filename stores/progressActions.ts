@@ -2,8 +2,8 @@ import type { EyesFacesCredits } from '@/lib/practice/eyesFaces';
 import { markStepCompleted } from '@/lib/practice/paths';
 import { createDefaultProfile } from '@/lib/storage/records';
 
+import type { ActionContext } from './actionContext';
 import { revalidateOpenSession } from './openSession';
-import type { StoreContext } from './storeContext';
 
 const MAX_STORED_EYES_FACES_RESULT_COUNT = 100;
 
@@ -15,7 +15,7 @@ export interface ProgressActions {
   resetProgress: () => void;
 }
 
-export function createProgressActions(context: StoreContext): ProgressActions {
+export function createProgressActions(context: ActionContext): ProgressActions {
   const { services, updateProfile } = context;
   return {
     completePathStep(pathId, stepId) {

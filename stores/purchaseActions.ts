@@ -2,8 +2,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { FULL_UNLOCK_PRODUCT_ID, type Ownership } from '@/lib/billing/types';
 
+import type { ActionContext } from './actionContext';
 import { revalidateOpenSession } from './openSession';
-import type { StoreContext } from './storeContext';
 
 export type PurchaseNotice = 'pending' | 'failed' | 'none' | 'unreachable';
 
@@ -32,7 +32,7 @@ export interface PurchaseActions {
 }
 
 export function createPurchaseActions(
-  context: StoreContext,
+  context: ActionContext,
   purchaseStore: StoreApi<PurchaseState>,
 ): PurchaseActions {
   const { billing } = context.services;
@@ -40,7 +40,11 @@ export function createPurchaseActions(
   function setFullUnlock(fullUnlock: boolean): void {
     if (context.profileStore.getState().entitlement.fullUnlock === fullUnlock) return;
     context.updateProfile((_, now) => ({
-      entitlement: { fullUnlock, productId: FULL_UNLOCK_PRODUCT_ID, verifiedAt: now.toISOString() },
+      entitlement: {
+        fullUnlock,
+        productId: FULL_UNLOCK_PRODUCT_ID,
+        verifiedAt: fullUnlock ? now.toISOString() : undefined,
+      },
     }));
     revalidateOpenSession(context);
     purchaseStore.setState({ notice: null });

@@ -4,7 +4,7 @@ import {
   createProgress,
   createSchedule,
   createSession,
-  findChoiceItems,
+  findThreeCreditItems,
   findItems,
   PURCHASED,
   repeatCredit,
@@ -19,7 +19,7 @@ import {
   submitCredit,
 } from '@/test/testDevice';
 
-async function openSession(items = findChoiceItems(3), profile = {}) {
+async function openSession(items = findThreeCreditItems(3), profile = {}) {
   const session = createSession(items);
   const device = createTestDevice({ ...profile, sessions: [session] });
   const stores = await launchStores(device);
@@ -55,7 +55,7 @@ test('a session with unanswered items cannot finish', async () => {
 
 test('two concurrent finishes record one level-up', async () => {
   const skillProgress = [createProgress({ recentCredits: repeatCredit(1) })];
-  const { stores } = await openSession(findChoiceItems(1), {
+  const { stores } = await openSession(findThreeCreditItems(1), {
     entitlement: PURCHASED,
     skillProgress,
   });
@@ -64,11 +64,35 @@ test('two concurrent finishes record one level-up', async () => {
   expect(getLastSession(stores).levelUps).toEqual([{ skill: 'tone', level: 2 }]);
 });
 
-test('hidden XP and streaks are still counted', async () => {
-  const stores = await launchStores(createTestDevice({ settings: { showXpStreak: false } }));
-  await completeSession(stores);
-  const { skillProgress, settings } = getProfile(stores);
-  expect([getTotalXp(skillProgress), settings.streakDays]).toEqual([80, 1]);
+test('the level-up check waits for a write in progress', async () => {
+  const skillProgress = [createProgress({ recentCredits: repeatCredit(1) })];
+  const { device, stores } = await openSession(findThreeCreditItems(1), {
+    entitlement: PURCHASED,
+    skillProgress,
+  });
+  const levelsDuringWrites = [];
+  jest.spyOn(device.keyValueStorage, 'setItem').mockImplementation(async () => {
+    levelsDuringWrites.push(getProfile(stores).skillProgress[0].level);
+  });
+  submitCredit(stores, 1);
+  await stores.actions.finishSession();
+  expect([...new Set(levelsDuringWrites)]).toEqual([1, 2]);
+});
+
+describe('with showXpStreak off', () => {
+  async function completeHiddenSession() {
+    const stores = await launchStores(createTestDevice({ settings: { showXpStreak: false } }));
+    await completeSession(stores);
+    return getProfile(stores);
+  }
+
+  test('XP is still counted', async () => {
+    expect(getTotalXp((await completeHiddenSession()).skillProgress)).toBe(80);
+  });
+
+  test('the streak is still counted', async () => {
+    expect((await completeHiddenSession()).settings.streakDays).toBe(1);
+  });
 });
 
 test('starting a session closes the open one and keeps its answers', async () => {
@@ -107,7 +131,7 @@ describe('a session older than 24 hours', () => {
 
 describe('a Teen mode switch', () => {
   const [firstAdultItem, secondAdultItem] = findItems({ audience: 'adult' });
-  const [sharedItem] = findChoiceItems(1);
+  const [sharedItem] = findThreeCreditItems(1);
 
   test('drops only the unanswered adult items', async () => {
     const { stores } = await openSession([firstAdultItem, secondAdultItem, sharedItem]);

@@ -7,13 +7,13 @@ import {
   advanceSession,
   appendSession,
   closeExpiredSession,
-  setSessionState,
+  applySessionState,
 } from '@/lib/practice/sessions';
 import { createSeededRandom } from '@/lib/random';
 import type { SessionSource } from '@/lib/storage/records';
 
-import { changeOpenSession } from './openSession';
-import type { StoreContext } from './storeContext';
+import type { ActionContext } from './actionContext';
+import { saveOpenSession } from './openSession';
 
 export interface SessionActions {
   /** Replaces the open session. Returns the new id, or null when `source` has no eligible item. */
@@ -25,12 +25,12 @@ export interface SessionActions {
   finishSession: () => Promise<void>;
 }
 
-export function createSessionActions(context: StoreContext): SessionActions {
+export function createSessionActions(context: ActionContext): SessionActions {
   const { services, catalog, storage, profileStore, runtimeStore, updateProfile } = context;
 
   function changeSessionState(sessionId: string, state: 'active' | 'paused'): void {
-    changeOpenSession(context, (session) =>
-      session.id === sessionId ? setSessionState(session, state) : session,
+    saveOpenSession(context, (session) =>
+      session.id === sessionId ? applySessionState(session, state) : session,
     );
   }
 
@@ -50,13 +50,13 @@ export function createSessionActions(context: StoreContext): SessionActions {
     },
 
     resumeSession(sessionId) {
-      changeOpenSession(context, closeExpiredSession);
+      saveOpenSession(context, closeExpiredSession);
       changeSessionState(sessionId, 'active');
     },
 
     pauseSession(sessionId) {
       changeSessionState(sessionId, 'paused');
-      changeOpenSession(context, closeExpiredSession);
+      saveOpenSession(context, closeExpiredSession);
     },
 
     submitAnswer(item, option) {
@@ -64,7 +64,7 @@ export function createSessionActions(context: StoreContext): SessionActions {
       updateProfile((profile, now) => applyAnswer(profile, { attemptId, item, option, now }));
     },
 
-    showNextItem: () => changeOpenSession(context, advanceSession),
+    showNextItem: () => saveOpenSession(context, advanceSession),
 
     finishSession: () => storage.runTransaction(() => updateProfile(applySessionFinish)),
   };

@@ -1,13 +1,13 @@
 import type { Settings } from '@/lib/storage/records';
 
+import type { ActionContext } from './actionContext';
 import { revalidateOpenSession } from './openSession';
-import type { StoreContext } from './storeContext';
 
 export interface SettingsActions {
   updateSettings: (changes: Partial<Settings>) => void;
 }
 
-export function createSettingsActions(context: StoreContext): SettingsActions {
+export function createSettingsActions(context: ActionContext): SettingsActions {
   return {
     updateSettings(changes) {
       context.updateProfile(({ settings }) => ({ settings: { ...settings, ...changes } }));

@@ -77,7 +77,7 @@ export function findItems(fields: Partial<ScoredItem> = {}): ScoredItem[] {
 }
 
 /** Returns free text items that each offer credit 1, 0.5 and 0. */
-export function findChoiceItems(count: number): ScoredItem[] {
+export function findThreeCreditItems(count: number): ScoredItem[] {
   return findItems({ kind: 'choice', mediaType: 'none' })
     .filter((item) => new Set(item.options.map(({ credit }) => credit)).size === 3)
     .slice(0, count);

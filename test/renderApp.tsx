@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { Profiler, type ProfilerOnRenderCallback } from 'react';
-import { AppState, Dimensions } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 
 import { AppProviders } from '@/features/shell/AppProviders';
 import type { Credit } from '@/lib/content/constants';
@@ -73,7 +73,8 @@ export async function restartApp(app: RenderedApp, url = '/') {
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  const platformRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+  fireEvent.press(screen.getByRole(platformRole, { name }));
   await advanceTime();
 }
 

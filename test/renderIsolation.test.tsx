@@ -1,4 +1,4 @@
-import { findChoiceItems, createSession } from './factories';
+import { findThreeCreditItems, createSession } from './factories';
 import { getAccessibleElements, getHostElements } from './hostTree';
 import { answerItem, navigateTo, pressControl, renderApp } from './renderApp';
 
@@ -11,7 +11,7 @@ function getCoveredScreenProps() {
 }
 
 test('an answer re-renders nothing outside the session', async () => {
-  const app = await renderApp({ profile: { sessions: [createSession(findChoiceItems(3))] } });
+  const app = await renderApp({ profile: { sessions: [createSession(findThreeCreditItems(3))] } });
   for (const label of ['Library', 'Settings', 'Skills']) await pressControl(label, 'tab');
   await navigateTo('/skill/tone');
   await navigateTo('/session/session-1');

@@ -1,6 +1,12 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useColors } from '../theme/ThemeScope';
 
@@ -33,7 +39,8 @@ export function Control({
   };
   return (
     <Pressable
-      role={role}
+      // iOS has no tab trait, so VoiceOver would read a tab as static text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={accessibilityLabel}
       className={clsx('min-h-12 min-w-12 active:opacity-85', className)}
       style={[style, hasKeyboardFocus && focusStyle]}

@@ -21,14 +21,16 @@ export function CoverArt({ icon, hue, className }: CoverArtProps): ReactNode {
   return (
     <View
       className={clsx(
-        'items-center justify-center overflow-hidden pb-7',
+        'items-center justify-center overflow-hidden',
         isNarrow ? 'w-[72px]' : 'w-[88px]',
         className,
       )}
       style={{ backgroundColor: blendColors(colors[hue], colors.surface, 0.14) }}
     >
       <WaveBands hue={hue} shape="fill" className="absolute inset-x-0 bottom-0 h-[38%]" />
-      <Icon icon={icon} color={hue} size={30} />
+      <View className="pb-7">
+        <Icon icon={icon} color={hue} size={30} />
+      </View>
     </View>
   );
 }

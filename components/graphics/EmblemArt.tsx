@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { EnterTransition } from '../motion/EnterTransition';
-import { setOpacity, type ColorToken } from '../theme/colors';
+import { applyOpacity, type ColorToken } from '../theme/colors';
 import { ThemeScope, useColors } from '../theme/ThemeScope';
 
 interface EmblemArtProps {
@@ -17,7 +17,7 @@ interface EmblemArtProps {
 
 /** HeroCard art: an icon on a white disc. */
 export function EmblemArt({ icon, hue, isDelayed, children }: EmblemArtProps): ReactNode {
-  const haloColor = setOpacity(useColors().text, 0.12);
+  const haloColor = applyOpacity(useColors().text, 0.12);
   return (
     <View aria-hidden className="h-36 items-center justify-center">
       {children}

@@ -13,8 +13,9 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, hue, size = 40 }: IconTileProps): ReactNode {
+  const { isLargeText } = useLayout();
   const colors = useColors();
-  if (useLayout().isLargeText) return null;
+  if (isLargeText) return null;
   return (
     <View
       className="items-center justify-center rounded-sm border"

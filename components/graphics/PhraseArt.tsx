@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { WaveBands } from './WaveBands';
 import { Text } from '../text/Text';
-import { getTintColor, setOpacity, type ColorToken } from '../theme/colors';
+import { getTintColor, applyOpacity, type ColorToken } from '../theme/colors';
 import { useColors } from '../theme/ThemeScope';
 import { useLayout } from '../theme/useLayout';
 
@@ -38,7 +38,7 @@ export function PhraseArt({
           className="max-w-full flex-row flex-wrap items-center gap-x-2 self-end rounded-md border px-4 py-2"
           style={{
             backgroundColor: getTintColor(colors, hue),
-            borderColor: setOpacity(colors[hue], 0.5),
+            borderColor: applyOpacity(colors[hue], 0.5),
           }}
         >
           <Text variant="overline" color="textSecondary" className="shrink">

@@ -3,7 +3,7 @@ import { createContext, use, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getGlowColor, setOpacity, type ColorToken } from '../theme/colors';
+import { getGlowColor, applyOpacity, type ColorToken } from '../theme/colors';
 import { useColors, useScheme } from '../theme/ThemeScope';
 import { useLayout } from '../theme/useLayout';
 
@@ -48,6 +48,8 @@ export function ScreenFrame({
       <KeyboardAvoidingView
         testID="screen-safe-area"
         behavior="padding"
+        // The keyboard covers the bottom inset, so the footer does not need it too.
+        keyboardVerticalOffset={Math.min(MIN_EDGE_PADDING - paddingBottom, 0)}
         style={{
           flex: 1,
           paddingTop: insets.top,
@@ -63,7 +65,7 @@ export function ScreenFrame({
         >
           {!hasTabBar && (
             <LinearGradient
-              colors={[setOpacity(colors[footerColor], 0), colors[footerColor]]}
+              colors={[applyOpacity(colors[footerColor], 0), colors[footerColor]]}
               style={FOOTER_FADE_STYLE}
             />
           )}
@@ -75,7 +77,7 @@ export function ScreenFrame({
   );
 }
 
-interface ScrollColumnProps extends ScrollViewProps {
+export interface ScrollColumnProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
   /** Spans the window's full width, above the column. */
   banner?: ReactNode;

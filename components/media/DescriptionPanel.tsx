@@ -8,6 +8,7 @@ import { Control } from '../controls/Control';
 import { Icon } from '../graphics/Icon';
 import { HighlightedText } from '../text/HighlightedText';
 import { Text } from '../text/Text';
+import { useLayout } from '../theme/useLayout';
 
 interface DescriptionPanelProps {
   descriptions: readonly string[];
@@ -20,6 +21,8 @@ export function DescriptionPanel({
   isAlwaysExpanded,
 }: DescriptionPanelProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
+  const { isLargeText } = useLayout();
+  const icon = !isLargeText && <Icon icon={TextAlignStart} size={18} color="textSecondary" />;
   const label = descriptions.length > 1 ? 'Read both descriptions' : 'Read the description';
   const paragraphs = descriptions.map((description) => (
     <HighlightedText key={description} color="textSecondary">
@@ -30,9 +33,7 @@ export function DescriptionPanel({
   if (isAlwaysExpanded) {
     return (
       <View className="flex-row gap-2.5 px-4 py-3">
-        <View className="pt-1">
-          <Icon icon={TextAlignStart} size={18} color="textSecondary" />
-        </View>
+        {icon && <View className="pt-1">{icon}</View>}
         <View className="flex-1 gap-2">{paragraphs}</View>
       </View>
     );
@@ -45,7 +46,7 @@ export function DescriptionPanel({
         onPress={() => setIsExpanded(!isExpanded)}
         className="flex-row items-center gap-2.5 px-4 py-2"
       >
-        <Icon icon={TextAlignStart} size={18} color="textSecondary" />
+        {icon}
         <Text variant="caption" font="bold" color="textSecondary" className="flex-1">
           {label}
         </Text>

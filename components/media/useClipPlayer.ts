@@ -1,4 +1,4 @@
-import { useEventListener } from 'expo';
+import { useEvent, useEventListener } from 'expo';
 import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
@@ -26,21 +26,22 @@ export function useClipPlayer(
 ): ClipPlayer {
   const isFocused = useIsFocused();
   const [playbackState, setPlaybackState] = useState<PlaybackState>('waiting');
-  const [durationSeconds, setDurationSeconds] = useState<number | null>(null);
   const player = useVideoPlayer(source, (createdPlayer) => {
     createdPlayer.muted = true;
     // Without mixing, starting a clip would pause the learner's own audio.
     createdPlayer.audioMixingMode = 'mixWithOthers';
   });
 
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') onError();
-    if (status === 'readyToPlay') setDurationSeconds(player.duration);
-  });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+
   useEventListener(player, 'playingChange', ({ isPlaying }) => {
     if (isPlaying) setPlaybackState('playing');
     else setPlaybackState((state) => (state === 'playing' ? 'ended' : state));
   });
+
+  useEffect(() => {
+    if (status === 'error') onError();
+  }, [onError, status]);
 
   useEffect(() => {
     if (shouldAutoplay) player.play();
@@ -53,7 +54,7 @@ export function useClipPlayer(
   return {
     player,
     playbackState,
-    durationSeconds,
+    durationSeconds: status === 'readyToPlay' ? player.duration : null,
     playFromStart: (playbackRate) => restartPlayer(player, playbackRate),
   };
 }

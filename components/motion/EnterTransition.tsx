@@ -27,5 +27,8 @@ export function EnterTransition({ type, style, ...viewProps }: EnterTransitionPr
       { scale: 1 - scaleOffset * remainingFraction.get() },
     ],
   }));
-  return <Animated.View style={[style, animatedStyle]} {...viewProps} />;
+  // Without offscreen compositing, Android fades overlapping children separately.
+  return (
+    <Animated.View needsOffscreenAlphaCompositing style={[style, animatedStyle]} {...viewProps} />
+  );
 }

@@ -13,6 +13,7 @@ interface OverlayProps {
 
 /** A modal layer with a scrim. It is visible for as long as it is mounted. */
 export function Overlay({ onClose, className, children }: OverlayProps): ReactNode {
+  const scheme = useScheme();
   return (
     <Modal
       transparent
@@ -21,7 +22,7 @@ export function Overlay({ onClose, className, children }: OverlayProps): ReactNo
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <ThemeScope scheme={useScheme()} className="flex-1">
+      <ThemeScope scheme={scheme} className="flex-1">
         <Pressable
           aria-hidden
           tabIndex={-1}

@@ -20,9 +20,10 @@ function getInitial(speaker: string): string {
 
 /** Shows an initial, because a portrait's fixed expression would be a false cue. */
 export function Avatar({ speaker, hue }: { speaker: string; hue: ColorToken }): ReactNode {
+  const { isLargeText } = useLayout();
   const colors = useColors();
   const isLearner = speaker === LEARNER_SPEAKER;
-  if (useLayout().isLargeText) return null;
+  if (isLargeText) return null;
   return (
     <View
       aria-hidden

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { LEARNER_SPEAKER } from '@/lib/content/constants';
 import type { SceneLine } from '@/lib/content/schema';
 
+import { getLineText } from './sceneText';
 import { HighlightedText } from '../text/HighlightedText';
 import { Text } from '../text/Text';
 import { getHighlightColor, type ColorToken } from '../theme/colors';
@@ -20,11 +21,10 @@ interface MessageBubbleProps {
 export function MessageBubble({ line, hue, startsTurn }: MessageBubbleProps): ReactNode {
   const colors = useColors();
   const isOutgoing = line.speaker === LEARNER_SPEAKER;
-  const header = [line.speaker, line.deliveryNote].filter(Boolean).join(', ');
   return (
     <View
       accessible
-      aria-label={`${header}: ${line.text}`}
+      aria-label={getLineText(line)}
       className={clsx('gap-1', !startsTurn && '-mt-2')}
     >
       {line.deliveryNote && (

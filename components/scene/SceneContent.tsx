@@ -9,14 +9,6 @@ import { Divider } from '../layout/Card';
 import { HighlightedText } from '../text/HighlightedText';
 import type { ColorToken } from '../theme/colors';
 
-/** Returns the scene as one string, for the accessible name of a control that contains it. */
-export function getSceneText(scene: Scene): string {
-  const lineTexts = scene.lines.map(({ speaker, deliveryNote, text }) =>
-    deliveryNote ? `${speaker}, ${deliveryNote}: ${text}` : `${speaker}: ${text}`,
-  );
-  return [scene.context, ...lineTexts].join('\n');
-}
-
 export function SceneContent({ scene, hue }: { scene: Scene; hue: ColorToken }): ReactNode {
   return (
     <View className="gap-3">

@@ -13,10 +13,11 @@ interface BadgeProps {
 }
 
 export function Badge({ label, hue, icon }: BadgeProps): ReactNode {
+  const colors = useColors();
   return (
     <View
       className="max-w-full flex-row items-center gap-1.5 rounded-md border px-3 py-1"
-      style={getTintStyle(useColors(), hue)}
+      style={getTintStyle(colors, hue)}
     >
       {icon && <Icon icon={icon} color={hue} size={16} isBold />}
       <Text variant="caption" font="bold" color={hue} className="shrink">

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 
-import { Control } from '../controls/Control';
+import { TextLink } from '../controls/TextLink';
 import { Icon, type IconComponent } from '../graphics/Icon';
 import { Text } from '../text/Text';
 import { getTintStyle } from '../theme/colors';
@@ -23,8 +23,9 @@ export function InlineAlert({ icon, title, detail, action }: InlineAlertProps): 
 
   // Live regions exist only on Android.
   useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(`${title}. ${detail ?? ''}`);
+  }, [detail, title]);
 
   return (
     <View
@@ -42,17 +43,7 @@ export function InlineAlert({ icon, title, detail, action }: InlineAlertProps): 
           </Text>
         )}
       </View>
-      {action && (
-        <Control
-          accessibilityLabel={action.label}
-          onPress={action.onPress}
-          className="items-center justify-center"
-        >
-          <Text variant="counter" color="info" className="underline">
-            {action.label}
-          </Text>
-        </Control>
-      )}
+      {action && <TextLink {...action} variant="counter" color="info" />}
     </View>
   );
 }

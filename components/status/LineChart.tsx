@@ -70,8 +70,9 @@ function Plot({ points, hue }: Omit<LineChartProps, 'band'>): ReactNode {
 
 /** Becomes a list with large text. Screen readers get the same list. */
 export function LineChart({ points, hue, band }: LineChartProps): ReactNode {
+  const { isLargeText } = useLayout();
   const description = points.map((point) => point.description).join('\n');
-  if (useLayout().isLargeText) return <Text color="textSecondary">{description}</Text>;
+  if (isLargeText) return <Text color="textSecondary">{description}</Text>;
 
   return (
     <View accessible role="img" aria-label={description} className="gap-1">

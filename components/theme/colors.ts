@@ -82,7 +82,7 @@ export function getColorChannels(color: string): number[] {
 }
 
 /** `color` is `#rrggbb`. */
-export function setOpacity(color: string, opacity: number): string {
+export function applyOpacity(color: string, opacity: number): string {
   return color + toHexByte(opacity * 255);
 }
 

@@ -28,6 +28,6 @@ export const TYPE_STYLES: Record<TextVariant, TypeStyle> = {
   body: { fontSize: 16, lineHeight: 24 },
   caption: { fontSize: 14, lineHeight: 20 },
   counter: { fontSize: 14, lineHeight: 20, maxFontScale: 1.7 },
-  overline: { fontSize: 12, lineHeight: 16, letterSpacing: 1.2 },
+  overline: { fontSize: 12, lineHeight: 16, letterSpacing: 1.2, maxFontScale: 2 },
   label: { fontSize: 12, lineHeight: 16, maxFontScale: 1.3 },
 };

@@ -2,8 +2,11 @@ import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
 const NARROW_WINDOW_WIDTH = 360;
-const WIDE_WINDOW_WIDTH = 600;
+const WIDE_COLUMN_WIDTH = 600;
+const MIN_COLUMN_WIDTH = 360;
 const MAX_COLUMN_WIDTH = 680;
+/** Keeps a full-width 4:3 picture inside the viewport in landscape. */
+const MAX_COLUMN_WIDTH_TO_HEIGHT_RATIO = 0.75;
 
 interface Layout {
   /** Rows become columns and decoration is dropped. */
@@ -16,17 +19,19 @@ interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const heightLimitedWidth = Math.max(height * MAX_COLUMN_WIDTH_TO_HEIGHT_RATIO, MIN_COLUMN_WIDTH);
+  const columnWidth = Math.min(width, heightLimitedWidth, MAX_COLUMN_WIDTH);
   const isNarrow = width < NARROW_WINDOW_WIDTH;
   const gutter = isNarrow ? 16 : 20;
   return {
     isLargeText: fontScale > LARGE_TEXT_FONT_SCALE,
     isNarrow,
-    isWide: width >= WIDE_WINDOW_WIDTH,
+    isWide: columnWidth >= WIDE_COLUMN_WIDTH,
     gutter,
     columnStyle: {
       width: '100%',
-      maxWidth: MAX_COLUMN_WIDTH,
+      maxWidth: columnWidth,
       alignSelf: 'center',
       paddingHorizontal: gutter,
     },

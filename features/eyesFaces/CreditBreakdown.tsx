@@ -54,9 +54,10 @@ export function CreditRings({ answers }: BreakdownProps): ReactNode {
 }
 
 function FeelingRow({ feeling, answers }: BreakdownProps & { feeling: string }): ReactNode {
+  const { isLargeText } = useLayout();
   const credits = sumEyesFacesCredits(answers);
   const description = `${feeling}. ${describeCredits(answers)}`;
-  if (useLayout().isLargeText) return <Text>{description}</Text>;
+  if (isLargeText) return <Text>{description}</Text>;
   return (
     <View accessible aria-label={description} className="flex-row items-center gap-3">
       <Text variant="caption" font="bold" className="w-[35%]">
@@ -77,9 +78,10 @@ function FeelingRow({ feeling, answers }: BreakdownProps & { feeling: string }):
 }
 
 export function FeelingBreakdown({ answers }: BreakdownProps): ReactNode {
+  const { isLargeText } = useLayout();
   return (
     <Card className="gap-3.5 p-4">
-      {!useLayout().isLargeText && (
+      {!isLargeText && (
         <View aria-hidden className="flex-row gap-3">
           <Text variant="overline" color="textMuted" className="w-[35%]">
             Feeling

@@ -11,7 +11,8 @@ import { useSetting } from '@/stores/hooks';
 const VISIBLE_RESULT_COUNT = 3;
 
 export function EarlierResults({ results }: { results: readonly EyesFacesResult[] }): ReactNode {
-  if (!useSetting('scoringOn') || results.length === 0) return null;
+  const scoringOn = useSetting('scoringOn');
+  if (!scoringOn || results.length === 0) return null;
   const latestResults = results.slice(-VISIBLE_RESULT_COUNT).reverse();
   return (
     <Section label="Earlier results">

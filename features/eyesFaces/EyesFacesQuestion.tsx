@@ -24,7 +24,7 @@ interface EyesFacesQuestionProps {
   item: EyesFacesItem;
   itemNumber: number;
   itemCount: number;
-  runGuarded: (action: () => void) => void;
+  runThrottledAction: (action: () => void) => void;
   onAnswer: (answer: EyesFacesAnswer) => void;
 }
 
@@ -32,7 +32,7 @@ export function EyesFacesQuestion({
   item,
   itemNumber,
   itemCount,
-  runGuarded,
+  runThrottledAction,
   onAnswer,
 }: EyesFacesQuestionProps): ReactNode {
   const haptics = useHaptics();
@@ -53,12 +53,12 @@ export function EyesFacesQuestion({
         <Button
           label={selectedOption ? 'Show the whole face' : 'Choose a feeling'}
           isDisabled={!selectedOption}
-          onPress={() => runGuarded(() => setEyesOption(selectedOption))}
+          onPress={() => runThrottledAction(() => setEyesOption(selectedOption))}
         />
       );
     }
     const submitOption = (faceOption: Option): void =>
-      runGuarded(() => onAnswer({ item, eyesOption, faceOption }));
+      runThrottledAction(() => onAnswer({ item, eyesOption, faceOption }));
     const isChanged = selectedOption !== eyesOption;
     return (
       <>

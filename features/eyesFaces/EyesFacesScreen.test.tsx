@@ -33,13 +33,24 @@ test('withholds the description of the face before the reveal', async () => {
   expect(getReadableText()).not.toContain(getVisibleItem().descriptionB);
 });
 
-test('reports eyes-only and full-face credit, and makes no attempts', async () => {
-  const app = await startRun();
-  for (let index = 0; index < 20; index++) await answerItem(index < 12 ? 1 : 0, index < 17 ? 1 : 0);
-  expect(screen.getByLabelText('Eyes only: 12 of 20. Full face: 17 of 20.')).toBeOnTheScreen();
-  expect(getProfile(app)).toMatchObject({
-    attempts: [],
-    eyesFacesResults: [{ eyesCredit: 12, faceCredit: 17 }],
+describe('a finished run', () => {
+  async function finishRun() {
+    const app = await startRun();
+    for (let index = 0; index < 20; index++)
+      await answerItem(index < 12 ? 1 : 0, index < 17 ? 1 : 0);
+    return app;
+  }
+
+  test('reports eyes-only and full-face credit', async () => {
+    await finishRun();
+    expect(screen.getByLabelText('Eyes only: 12 of 20. Full face: 17 of 20.')).toBeOnTheScreen();
+  });
+
+  test('is stored as one result, not as attempts', async () => {
+    expect(getProfile(await finishRun())).toMatchObject({
+      attempts: [],
+      eyesFacesResults: [{ eyesCredit: 12, faceCredit: 17 }],
+    });
   });
 });
 

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import { useDoubleTapGuard } from '@/components/controls/useDoubleTapGuard';
 import { MediaPreloader } from '@/components/media/MediaPreloader';
-import { navigateBack } from '@/features/shell/BackButton';
 import { LeaveGuard } from '@/features/shell/LeaveGuard';
+import { navigateBack } from '@/features/shell/navigateBack';
 import { isForAudience } from '@/lib/content/audience';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import type { EyesFacesItem } from '@/lib/content/schema';
@@ -23,7 +23,7 @@ export function EyesFacesScreen(): ReactNode {
   const { random } = useServices();
   const { saveEyesFacesResult } = useActions();
   const audience = useLearnerAudience();
-  const runGuarded = useDoubleTapGuard();
+  const runThrottledAction = useDoubleTapGuard();
   const [items, setItems] = useState<EyesFacesItem[]>([]);
   const [answers, setAnswers] = useState<EyesFacesAnswer[]>([]);
 
@@ -45,8 +45,8 @@ export function EyesFacesScreen(): ReactNode {
     return (
       <EyesFacesResultView
         answers={answers}
-        onRestart={() => runGuarded(startRun)}
-        onDone={() => runGuarded(navigateBack)}
+        onRestart={() => runThrottledAction(startRun)}
+        onDone={() => runThrottledAction(navigateBack)}
       />
     );
   }
@@ -57,7 +57,7 @@ export function EyesFacesScreen(): ReactNode {
         item={item}
         itemNumber={answers.length + 1}
         itemCount={items.length}
-        runGuarded={runGuarded}
+        runThrottledAction={runThrottledAction}
         onAnswer={recordAnswer}
       />
       <MediaPreloader mediaPaths={[item.mediaAssetB, items[answers.length + 1]?.mediaAsset]} />

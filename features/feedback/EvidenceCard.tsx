@@ -3,7 +3,7 @@ import Highlighter from 'lucide-react-native/icons/highlighter';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Control } from '@/components/controls/Control';
+import { TextLink } from '@/components/controls/TextLink';
 import { Card } from '@/components/layout/Card';
 import { DecorativeImage } from '@/components/media/FillImage';
 import { Heading } from '@/components/text/Heading';
@@ -59,22 +59,20 @@ function Excerpt({ label, deliveryNote, text }: EvidenceExcerpt): ReactNode {
 
 /** Shows the sentences that carry the cue, and expands to the whole moment with its question. */
 export function EvidenceCard({ item, hue }: { item: ScoredItem; hue: ColorToken }): ReactNode {
+  const { isLargeText } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const toggleLabel = isExpanded ? 'Show less' : 'Show all';
   return (
     <HighlightContext value={{ substrings: item.evidenceSubstrings, hue }}>
-      <View className={clsx(!useLayout().isLargeText && 'flex-row items-center justify-between')}>
+      <View className={clsx(!isLargeText && 'flex-row items-center justify-between')}>
         <Overline icon={Highlighter} color={hue} label="Where the cue is" />
-        <Control
+        <TextLink
+          label={toggleLabel}
           accessibilityLabel={`${toggleLabel} of the moment`}
+          color="textSecondary"
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          className="justify-center"
-        >
-          <Text variant="caption" color="textSecondary" className="underline">
-            {toggleLabel}
-          </Text>
-        </Control>
+        />
       </View>
       {isExpanded ? (
         <View className="gap-3">

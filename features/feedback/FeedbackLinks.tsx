@@ -4,46 +4,15 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
 import { LinkChip } from '@/components/controls/Chip';
-import { Control } from '@/components/controls/Control';
-import { BottomSheet } from '@/components/overlays/BottomSheet';
+import { TextLink } from '@/components/controls/TextLink';
 import { InlineAlert } from '@/components/status/InlineAlert';
-import { Footnote } from '@/components/text/Footnote';
-import { Text } from '@/components/text/Text';
 import type { ColorToken } from '@/components/theme/colors';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import type { ScoredItem } from '@/lib/content/schema';
-import { useActions, useProfile } from '@/stores/hooks';
+import { useProfile } from '@/stores/hooks';
 
-const DISAGREE_LABEL = 'I read it differently';
-
-function DisagreementSheet({
-  itemId,
-  onClose,
-}: {
-  itemId: string;
-  onClose: () => void;
-}): ReactNode {
-  const { excludeItem } = useActions();
-
-  function excludeAndClose(): void {
-    excludeItem(itemId);
-    onClose();
-  }
-
-  return (
-    <BottomSheet
-      title={DISAGREE_LABEL}
-      description="That’s fair. We give the answer that seems likeliest, but real people vary. So do families, regions and cultures."
-      onClose={onClose}
-    >
-      <Button variant="inverse" label="Keep it" onPress={onClose} />
-      <Button variant="secondary" label="Don’t show this again" onPress={excludeAndClose} />
-      <Footnote text="A hidden moment leaves your sessions, your reviews and “How you read”." />
-    </BottomSheet>
-  );
-}
+import { DISAGREE_LABEL, DisagreementSheet } from './DisagreementSheet';
 
 export function FeedbackLinks({ item, hue }: { item: ScoredItem; hue: ColorToken }): ReactNode {
   const isExcluded = useProfile(({ excludedItemIds }) => excludedItemIds.includes(item.id));
@@ -63,15 +32,7 @@ export function FeedbackLinks({ item, hue }: { item: ScoredItem; hue: ColorToken
           />
         )}
         {!isExcluded && (
-          <Control
-            accessibilityLabel={DISAGREE_LABEL}
-            onPress={() => setIsSheetOpen(true)}
-            className="max-w-full justify-center"
-          >
-            <Text variant="caption" color="textMuted" className="underline">
-              {DISAGREE_LABEL}
-            </Text>
-          </Control>
+          <TextLink label={DISAGREE_LABEL} color="textMuted" onPress={() => setIsSheetOpen(true)} />
         )}
       </View>
       {isExcluded && (

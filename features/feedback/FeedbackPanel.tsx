@@ -22,9 +22,10 @@ import {
 import { FeedbackLinks } from './FeedbackLinks';
 
 function OptionRowView({ icon, hue, label, text, note }: OptionRow): ReactNode {
+  const { isLargeText } = useLayout();
   return (
     <View accessible className="flex-row gap-3 px-3.5 py-2.5">
-      {!useLayout().isLargeText && (
+      {!isLargeText && (
         <View className="pt-2.5">
           <Icon icon={icon} color={hue} />
         </View>

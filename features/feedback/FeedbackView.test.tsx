@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { findChoiceItems, getOption } from '@/test/factories';
+import { findThreeCreditItems, getOption } from '@/test/factories';
 import { answerItem, pressControl, renderSession } from '@/test/renderApp';
 import { getProfile } from '@/test/testDevice';
 
-const item = findChoiceItems(20).find(({ clarifyingQuestion }) => clarifyingQuestion);
+const item = findThreeCreditItems(20).find(({ clarifyingQuestion }) => clarifyingQuestion);
 
 async function showFeedback(credit, settings = {}) {
   const app = await renderSession([item], { settings });

@@ -1,5 +1,5 @@
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
-import { findChoiceItems } from '@/test/factories';
+import { findThreeCreditItems } from '@/test/factories';
 
 import { getEvidenceExcerpts } from './evidenceExcerpts';
 
@@ -9,7 +9,7 @@ const scene = {
   lines: [{ speaker: 'Sam', deliveryNote: 'yawning', text: 'Well. Is that the time?' }],
 };
 const getExcerpts = (evidenceSubstrings) =>
-  getEvidenceExcerpts({ ...findChoiceItems(1)[0], scene, evidenceSubstrings });
+  getEvidenceExcerpts({ ...findThreeCreditItems(1)[0], scene, evidenceSubstrings });
 
 test('keeps only the sentence that contains the evidence', () => {
   expect(getExcerpts(['a coat'])).toMatchObject([{ text: 'Sam picks up a coat.' }]);

@@ -13,10 +13,12 @@ const SENTENCE_PATTERN = /.+?(?:[.!?…]+[”’]?\s+|$)/g;
 /** Returns the run of whole sentences that covers every match in `text`, or '' if there is none. */
 function selectSentences(text: string, substrings: readonly string[]): string {
   const matches = substrings.filter((substring) => text.includes(substring));
+  if (matches.length === 0) return '';
   const start = Math.min(...matches.map((match) => text.indexOf(match)));
   const end = Math.max(...matches.map((match) => text.indexOf(match) + match.length));
   return [...text.matchAll(SENTENCE_PATTERN)]
     .filter((sentence) => sentence.index < end && sentence.index + sentence[0].length > start)
+    .map(([sentence]) => sentence)
     .join('')
     .trim();
 }
@@ -31,7 +33,7 @@ function getSceneExcerpts(
     return {
       label: [sideLabel, line.speaker].filter(Boolean).join(' · '),
       deliveryNote,
-      text: selectSentences(line.text, substrings) || (deliveryNote && line.text),
+      text: deliveryNote === '' ? selectSentences(line.text, substrings) : line.text,
     };
   });
   return [

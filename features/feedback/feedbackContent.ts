@@ -21,24 +21,24 @@ const CREDIT_LABELS: Record<Credit, string> = {
   0: 'No credit',
 };
 
-interface Mark {
+interface Indicator {
   icon: IconComponent;
   hue: ColorToken;
 }
 
-export interface FeedbackHeader extends Mark {
+export interface FeedbackHeader extends Indicator {
   heading: string;
 }
 
-export interface OptionRow extends Mark {
+export interface OptionRow extends Indicator {
   label: string;
   text: string;
   note?: string;
 }
 
-const NEUTRAL_MARK: Mark = { icon: CircleDot, hue: 'textMuted' };
-const CALM_MARK: Mark = { icon: Lightbulb, hue: 'info' };
-const MARKS_BY_CREDIT: Record<Credit, Mark> = {
+const NEUTRAL_INDICATOR: Indicator = { icon: CircleDot, hue: 'textMuted' };
+const CALM_INDICATOR: Indicator = { icon: Lightbulb, hue: 'info' };
+const INDICATORS_BY_CREDIT: Record<Credit, Indicator> = {
   1: { icon: CircleCheck, hue: 'primaryText' },
   0.5: { icon: Contrast, hue: 'warning' },
   0: { icon: CircleX, hue: 'danger' },
@@ -52,9 +52,9 @@ export function getFeedbackHeader(
   const noun = getOptionNoun(item);
   if (settings.calmFeedback) {
     if (credit === 1) return { heading: `You chose the best ${noun}`, icon: Check, hue: 'info' };
-    return { heading: CALM_HEADING, ...CALM_MARK };
+    return { heading: CALM_HEADING, ...CALM_INDICATOR };
   }
-  const { hue } = MARKS_BY_CREDIT[credit];
+  const { hue } = INDICATORS_BY_CREDIT[credit];
   if (credit === 1) return { heading: `Best ${noun}`, icon: Check, hue };
   if (credit === 0.5) {
     return {
@@ -85,7 +85,7 @@ export function getOptionRows(
   const chosenOption = findOption(item, answer.optionId);
   const bestLabel = `Best ${getOptionNoun(item)}`;
   const bestRow = {
-    ...(isCalm ? CALM_MARK : MARKS_BY_CREDIT[1]),
+    ...(isCalm ? CALM_INDICATOR : INDICATORS_BY_CREDIT[1]),
     label: bestLabel,
     text: bestOption.text,
   };
@@ -95,7 +95,12 @@ export function getOptionRows(
   const { text, note, credit } = chosenOption;
   if (credit < 1) {
     return [
-      { ...(isCalm ? NEUTRAL_MARK : MARKS_BY_CREDIT[credit]), label: 'You chose', text, note },
+      {
+        ...(isCalm ? NEUTRAL_INDICATOR : INDICATORS_BY_CREDIT[credit]),
+        label: 'You chose',
+        text,
+        note,
+      },
       bestRow,
     ];
   }
@@ -105,6 +110,6 @@ export function getOptionRows(
   if (!isCalm || !alternative) return [chosenRow];
   return [
     chosenRow,
-    { ...NEUTRAL_MARK, label: CALM_HEADING, text: alternative.text, note: alternative.note },
+    { ...NEUTRAL_INDICATOR, label: CALM_HEADING, text: alternative.text, note: alternative.note },
   ];
 }

@@ -62,6 +62,7 @@ function BalanceMeter({ zScore }: { zScore: number }): ReactNode {
 }
 
 export function BalanceCard({ balance }: { balance: Balance }): ReactNode {
+  const { isLargeText } = useLayout();
   const { falsePositives, falseNegatives, nullSignalCount, recognizedNullSignalCount } = balance;
   const { heading, advice } = FINDINGS[balance.tendency];
   return (
@@ -72,7 +73,7 @@ export function BalanceCard({ balance }: { balance: Balance }): ReactNode {
         chances, and missed a signal on {falseNegatives.errorCount} of{' '}
         {falseNegatives.opportunityCount}.
       </Text>
-      {!useLayout().isLargeText && <BalanceMeter zScore={balance.zScore} />}
+      {!isLargeText && <BalanceMeter zScore={balance.zScore} />}
       <Text color="textSecondary">{advice}</Text>
       <Text variant="caption" color="textMuted">
         In {nullSignalCount} moments nothing was going on. You recognised{' '}

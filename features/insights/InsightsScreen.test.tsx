@@ -7,22 +7,22 @@ import { advanceTime, renderApp } from '@/test/renderApp';
 
 const findError = (item, errorType) =>
   item.options.find((option) => option.errorType === errorType);
-const twoWayItems = bundledCatalog.scoredItems.filter(
+const itemsWithBothErrorTypes = bundledCatalog.scoredItems.filter(
   (item) => findError(item, 'falsePositive') && findError(item, 'falseNegative'),
 );
 
 function createErrorSchedules(errorType, count) {
-  return twoWayItems
+  return itemsWithBothErrorTypes
     .slice(0, count)
     .map((item) => createSchedule(item, { firstOptionId: findError(item, errorType).id }));
 }
 
-const overReadingSchedules = createErrorSchedules('falsePositive', 40);
+const falsePositiveSchedules = createErrorSchedules('falsePositive', 40);
 const renderInsights = (profile = {}, fontScale = 1) =>
   renderApp({
     url: '/insights',
     fontScale,
-    profile: { reviewSchedules: overReadingSchedules, ...profile },
+    profile: { reviewSchedules: falsePositiveSchedules, ...profile },
   });
 
 test.each([
@@ -35,22 +35,22 @@ test.each([
 
 test('uses only the latest 160 first answers', async () => {
   const laterItems = bundledCatalog.scoredItems
-    .filter((item) => !twoWayItems.includes(item))
+    .filter((item) => !itemsWithBothErrorTypes.includes(item))
     .slice(0, 160);
   await renderInsights({
-    reviewSchedules: [...overReadingSchedules, ...laterItems.map((item) => createSchedule(item))],
+    reviewSchedules: [...falsePositiveSchedules, ...laterItems.map((item) => createSchedule(item))],
   });
   expect(screen.getByText(/^You read too much in on 0 of/)).toBeOnTheScreen();
 });
 
 test('says how many answers are missing and claims nothing', async () => {
-  await renderInsights({ reviewSchedules: overReadingSchedules.slice(12) });
+  await renderInsights({ reviewSchedules: falsePositiveSchedules.slice(12) });
   expect(screen.getByText(/^Answer 12 more new moments/)).toBeOnTheScreen();
   expect(screen.queryByText(/You tend to/)).toBeNull();
 });
 
 test('leaves out an excluded item', async () => {
-  await renderInsights({ excludedItemIds: [overReadingSchedules[0].itemId] });
+  await renderInsights({ excludedItemIds: [falsePositiveSchedules[0].itemId] });
   expect(screen.getByText(/^Answer 1 more new moment /)).toBeOnTheScreen();
 });
 

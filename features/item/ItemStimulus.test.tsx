@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { findChoiceItems, findItems } from '@/test/factories';
+import { findThreeCreditItems, findItems } from '@/test/factories';
 import { activePlayers } from '@/test/fakeVideo';
 import { navigateTo, pressControl, renderSession } from '@/test/renderApp';
 
@@ -47,7 +47,7 @@ describe('a picture', () => {
   });
 
   test('loads during the previous item', async () => {
-    await renderSession([...findChoiceItems(1), photoItem]);
+    await renderSession([...findThreeCreditItems(1), photoItem]);
     expect(
       screen.getByTestId('media-preloader', { includeHiddenElements: true }),
     ).not.toBeEmptyElement();
@@ -90,6 +90,8 @@ describe('a video', () => {
 
   test('pauses when another screen covers it', async () => {
     await renderSession([videoItem]);
+    await pressControl('Play');
+    expect(getPlayer().pause).not.toHaveBeenCalled();
     await navigateTo('/credits');
     expect(getPlayer().pause).toHaveBeenCalled();
   });

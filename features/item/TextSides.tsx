@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { RadioCard } from '@/components/controls/RadioOption';
 import { Card } from '@/components/layout/Card';
 import { Columns } from '@/components/layout/Columns';
-import { getSceneText, SceneContent } from '@/components/scene/SceneContent';
+import { SceneContent } from '@/components/scene/SceneContent';
+import { getSceneText } from '@/components/scene/sceneText';
 import { getTintStyle } from '@/components/theme/colors';
 import { useColors } from '@/components/theme/ThemeScope';
 import { useLayout } from '@/components/theme/useLayout';
@@ -19,9 +20,10 @@ interface TextSidesProps {
 }
 
 export function TextSides({ item, selection }: TextSidesProps): ReactNode {
+  const { isWide } = useLayout();
   const colors = useColors();
   return (
-    <Columns isStacked={!useLayout().isWide}>
+    <Columns isStacked={!isWide}>
       {getItemSides(item).map(({ label, scene }, index) => {
         const radio = getSideRadio(item, index, selection);
         const content = (

@@ -35,6 +35,15 @@ test('returns from a practice set with its step done', async () => {
   expect(screen.getByRole('button', { name: /^Step 2,.*done$/ })).toBeOnTheScreen();
 });
 
+test('completes a practice step whose items are all excluded', async () => {
+  await renderApp({
+    url,
+    profile: { entitlement: PURCHASED, excludedItemIds: path.steps[1].itemIds },
+  });
+  await pressControl(/^Step 2,/);
+  expect(screen.getByRole('button', { name: /^Step 2,.*done$/ })).toBeOnTheScreen();
+});
+
 test('leads from a finished path to the list', async () => {
   const pathProgress = [{ pathId: path.id, completedStepIds: path.steps.map(({ id }) => id) }];
   await renderApp({ url, profile: { entitlement: PURCHASED, pathProgress } });

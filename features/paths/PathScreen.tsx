@@ -16,9 +16,9 @@ import { BackButton } from '@/features/shell/BackButton';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { isForAudience } from '@/lib/content/audience';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
-import type { Path, PathStep } from '@/lib/content/schema';
-import { getPathStatus } from '@/lib/practice/paths';
-import { useContentAccess, useLearnerAudience, useProfile } from '@/stores/hooks';
+import type { Path, PathStep, PracticeStep } from '@/lib/content/schema';
+import { getPathStatus, getStepItems } from '@/lib/practice/paths';
+import { useActions, useContentAccess, useLearnerAudience, useProfile } from '@/stores/hooks';
 
 import { PATH_ICON_COMPONENTS } from './pathIcons';
 import { PathStepRow } from './PathStepRow';
@@ -26,14 +26,22 @@ import { PathStepRow } from './PathStepRow';
 /** The outline is visible without the purchase. Opening a step needs it. */
 function PathOutline({ path }: { path: Path }): ReactNode {
   const isUnlocked = useContentAccess({ kind: 'path' });
-  const pathProgress = useProfile((profile) => profile.pathProgress);
+  const profile = useProfile((state) => state);
+  const { completePathStep } = useActions();
   const { launchSession, launchDialog } = useSessionLauncher();
-  const { completedSteps, nextStep } = getPathStatus(path, pathProgress);
+  const { completedSteps, nextStep } = getPathStatus(path, profile.pathProgress);
+
+  /** A step whose items are all excluded has nothing to answer, so opening it completes it. */
+  function openPracticeStep(step: PracticeStep): void {
+    if (getStepItems(step, bundledCatalog, profile).length === 0)
+      completePathStep(path.id, step.id);
+    else launchSession({ type: 'path', pathId: path.id, stepId: step.id });
+  }
 
   function openStep(step: PathStep): void {
     if (!isUnlocked) router.navigate('/unlock');
     else if (step.type === 'lesson') router.navigate(`/path/${path.id}/${step.id}`);
-    else launchSession({ type: 'path', pathId: path.id, stepId: step.id });
+    else openPracticeStep(step);
   }
 
   function getStepStatus(step: PathStep): StepStatus {

@@ -1,10 +1,8 @@
-import Briefcase from 'lucide-react-native/icons/briefcase';
 import Compass from 'lucide-react-native/icons/compass';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Drama from 'lucide-react-native/icons/drama';
 import Hand from 'lucide-react-native/icons/hand';
 import Handshake from 'lucide-react-native/icons/handshake';
-import Heart from 'lucide-react-native/icons/heart';
 import Leaf from 'lucide-react-native/icons/leaf';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Quote from 'lucide-react-native/icons/quote';
@@ -27,8 +25,6 @@ export const PATH_ICON_COMPONENTS: Record<PathIcon, IconComponent> = {
   shield: Shield,
   compass: Compass,
   leaf: Leaf,
-  briefcase: Briefcase,
-  heart: Heart,
   hand: Hand,
   'scan-face': ScanFace,
 };

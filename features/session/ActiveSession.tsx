@@ -23,15 +23,20 @@ import { QuestionView } from './QuestionView';
 interface ActiveSessionProps {
   session: Session;
   item: ScoredItem;
-  runGuarded: (action: () => void) => void;
+  runThrottledAction: (action: () => void) => void;
 }
 
-export function ActiveSession({ session, item, runGuarded }: ActiveSessionProps): ReactNode {
+export function ActiveSession({
+  session,
+  item,
+  runThrottledAction,
+}: ActiveSessionProps): ReactNode {
   const { submitAnswer, showNextItem, finishSession } = useActions();
   const haptics = useHaptics();
   const isCalm = useSetting('calmFeedback');
   const [isPauseSheetOpen, setIsPauseSheetOpen] = useState(false);
   const [lastSelectedOption, setLastSelectedOption] = useState<Option>();
+  // A selection made on the previous item is not among this item's options.
   const selectedOption = item.options.find((option) => option === lastSelectedOption);
   const answer = findAnswer(session, item.id);
   const nextItem = bundledCatalog.findScoredItem(session.itemIds[session.index + 1] ?? '');
@@ -66,13 +71,13 @@ export function ActiveSession({ session, item, runGuarded }: ActiveSessionProps)
       variant={isCalm ? 'inverse' : 'primary'}
       label={nextItem ? 'Next' : 'Finish'}
       trailingIcon={ArrowRight}
-      onPress={() => runGuarded(nextItem ? showNextItem : finishSession)}
+      onPress={() => runThrottledAction(nextItem ? showNextItem : finishSession)}
     />
   ) : (
     <Button
       label={selectedOption ? 'Submit' : getSelectionHint(item)}
       isDisabled={!selectedOption}
-      onPress={() => runGuarded(submitSelection)}
+      onPress={() => runThrottledAction(submitSelection)}
     />
   );
 

@@ -5,9 +5,15 @@ import { Button } from '@/components/controls/Button';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { SettingSwitch } from '@/features/settings/SettingSwitch';
-import { navigateBack } from '@/features/shell/BackButton';
-import { getUnansweredItemIds } from '@/lib/practice/sessions';
+import { navigateBack } from '@/features/shell/navigateBack';
+import { getUnansweredItemIds, isSessionExpired } from '@/lib/practice/sessions';
+import { useServices } from '@/lib/services';
 import type { Session } from '@/lib/storage/records';
+
+const DESCRIPTION =
+  'Take as long as you need. This session waits on Today until 24 hours after you started it.';
+const EXPIRED_DESCRIPTION =
+  'You started this session more than 24 hours ago, so it closes if you leave. Your answers are kept.';
 
 interface PauseSheetProps {
   session: Session;
@@ -15,6 +21,7 @@ interface PauseSheetProps {
 }
 
 export function PauseSheet({ session, onClose }: PauseSheetProps): ReactNode {
+  const isExpired = isSessionExpired(session, useServices().getCurrentTime());
   const itemCount = session.itemIds.length;
   const answeredCount = itemCount - getUnansweredItemIds(session).length;
 
@@ -27,14 +34,18 @@ export function PauseSheet({ session, onClose }: PauseSheetProps): ReactNode {
     <BottomSheet
       overline={`${answeredCount} of ${itemCount} answered`}
       title="Paused"
-      description="Take as long as you need. Your place is saved on Today for up to 24 hours."
+      description={isExpired ? EXPIRED_DESCRIPTION : DESCRIPTION}
       onClose={onClose}
     >
       <ListGroup>
         <SettingSwitch name="calmFeedback" />
       </ListGroup>
       <Button icon={Play} isIconFilled label="Resume" onPress={onClose} />
-      <Button variant="secondary" label="Finish later" onPress={leaveSession} />
+      <Button
+        variant="secondary"
+        label={isExpired ? 'Close this session' : 'Finish later'}
+        onPress={leaveSession}
+      />
     </BottomSheet>
   );
 }

@@ -19,6 +19,8 @@ interface QuestionViewProps {
 }
 
 export function QuestionView({ item, options, selection }: QuestionViewProps): ReactNode {
+  const autoplayVideo = useSetting('autoplayVideo');
+  const alwaysShowDescriptions = useSetting('alwaysShowDescriptions');
   const { name, icon } = SKILL_DETAILS[item.skill];
   const isPair = item.kind === 'pair';
   const prompt = <Heading className="pt-1">{item.prompt}</Heading>;
@@ -38,8 +40,8 @@ export function QuestionView({ item, options, selection }: QuestionViewProps): R
         <ItemStimulus
           item={item}
           selection={isPair ? selection : undefined}
-          isDescriptionExpanded={useSetting('alwaysShowDescriptions')}
-          autoplay={useSetting('autoplayVideo')}
+          isDescriptionExpanded={alwaysShowDescriptions}
+          autoplay={autoplayVideo}
         />
         {!isPair && prompt}
         {!isPair && (

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 
-import { findChoiceItems, findItems } from '@/test/factories';
+import { findThreeCreditItems, findItems } from '@/test/factories';
 import {
   advanceTime,
   answerItem,
@@ -15,7 +15,7 @@ import {
 } from '@/test/renderApp';
 import { getLastSession, getProfile } from '@/test/testDevice';
 
-const items = findChoiceItems(3);
+const items = findThreeCreditItems(3);
 
 test('cannot submit before an option is selected', async () => {
   await renderSession(items);
@@ -77,6 +77,13 @@ test('resumes an answered item on its feedback after a restart', async () => {
   expect(screen.getByText(items[0].explanation)).toBeOnTheScreen();
 });
 
+test('warns that leaving closes a session older than 24 hours', async () => {
+  const { device } = await renderSession(items);
+  device.setTime('2027-01-10T12:00');
+  await pressControl('Pause');
+  expect(screen.getByRole('button', { name: 'Close this session' })).toBeOnTheScreen();
+});
+
 test('switches Calm feedback on from the pause sheet', async () => {
   await answerItem(await renderSession(items, { settings: { calmFeedback: false } }), 0);
   await pressControl('Pause');
@@ -103,6 +110,11 @@ describe('starting a cue session from inside a session', () => {
     const app = await requestCueSession();
     await pressControl('Start new');
     expect(getLastSession(app)).toMatchObject({ state: 'active', source: { type: 'cue' } });
+  });
+
+  test('leaves one session screen in the stack on Start new', async () => {
+    const app = await requestCueSession();
+    await pressControl('Start new');
     act(() => router.back());
     expect(app.getPathname()).toBe('/');
   });

@@ -7,15 +7,15 @@ import { MessageScreen } from '@/features/shell/MessageScreen';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { SummaryScreen } from '@/features/summary/SummaryScreen';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
-import { useActions, useProfile } from '@/stores/hooks';
+import { useActions, useSession } from '@/stores/hooks';
 
 import { ActiveSession } from './ActiveSession';
 
 export function SessionScreen(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
   const { resumeSession, pauseSession } = useActions();
-  const session = useProfile(({ sessions }) => sessions.findLast(({ id }) => id === sessionId));
-  const runGuarded = useDoubleTapGuard();
+  const session = useSession(sessionId);
+  const runThrottledAction = useDoubleTapGuard();
 
   // Every way of leaving, including Android's back button, unmounts the screen and so pauses.
   useEffect(() => {
@@ -24,11 +24,19 @@ export function SessionScreen(): ReactNode {
   }, [pauseSession, resumeSession, sessionId]);
 
   if (!session) return <NotFoundScreen />;
-  if (session.finishDate) return <SummaryScreen session={session} runGuarded={runGuarded} />;
+  if (session.finishDate)
+    return <SummaryScreen session={session} runThrottledAction={runThrottledAction} />;
 
   const item = bundledCatalog.findScoredItem(session.itemIds[session.index] ?? '');
   if (item && session.state !== 'done') {
-    return <ActiveSession key={session.id} session={session} item={item} runGuarded={runGuarded} />;
+    return (
+      <ActiveSession
+        key={session.id}
+        session={session}
+        item={item}
+        runThrottledAction={runThrottledAction}
+      />
+    );
   }
   return (
     <MessageScreen

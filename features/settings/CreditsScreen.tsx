@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import licenses from '@/assets/licenses.json';
-import { Control } from '@/components/controls/Control';
+import { TextLink } from '@/components/controls/TextLink';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -50,16 +50,13 @@ function AcknowledgementCard({ title, body, licenseText }: Acknowledgement): Rea
       <Heading>{title}</Heading>
       <Text color="textSecondary">{body}</Text>
       {licenseText && (
-        <Control
+        <TextLink
+          label={toggleLabel}
           accessibilityLabel={`${toggleLabel}: ${title}`}
+          color="primaryText"
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          className="-mb-2 justify-center"
-        >
-          <Text variant="caption" font="bold" color="primaryText" className="underline">
-            {toggleLabel}
-          </Text>
-        </Control>
+        />
       )}
       {isExpanded && (
         <Text variant="caption" font="regular" color="textMuted">

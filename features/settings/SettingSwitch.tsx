@@ -56,11 +56,12 @@ const SWITCH_DETAILS = {
 } as const;
 
 export function SettingSwitch({ name }: { name: keyof typeof SWITCH_DETAILS }): ReactNode {
+  const value = useSetting(name);
   const { updateSettings } = useActions();
   return (
     <SwitchListItem
       {...SWITCH_DETAILS[name]}
-      isOn={useSetting(name)}
+      isOn={value}
       onChange={(isOn) => updateSettings({ [name]: isOn })}
     />
   );

@@ -14,6 +14,7 @@ import { MAX_DAILY_COUNT, MIN_DAILY_COUNT } from '@/lib/storage/records';
 import { useActions, useProfile, useScreenStore, useSetting, useStores } from '@/stores/hooks';
 
 export function DailyCountRow(): ReactNode {
+  const dailyCount = useSetting('dailyCount');
   const { updateSettings } = useActions();
   return (
     <ListItem
@@ -24,7 +25,7 @@ export function DailyCountRow(): ReactNode {
       trailing={
         <Stepper
           unitLabel="daily items"
-          value={useSetting('dailyCount')}
+          value={dailyCount}
           minValue={MIN_DAILY_COUNT}
           maxValue={MAX_DAILY_COUNT}
           onChange={(dailyCount) => updateSettings({ dailyCount })}

@@ -24,6 +24,7 @@ const APPEARANCE_SEGMENTS = [
 ] as const;
 
 export function SettingsScreen(): ReactNode {
+  const appearance = useSetting('appearance');
   const { updateSettings } = useActions();
   return (
     <Screen hasTabBar>
@@ -44,7 +45,7 @@ export function SettingsScreen(): ReactNode {
       <Section label="Appearance">
         <SegmentedControl
           segments={APPEARANCE_SEGMENTS}
-          selectedValue={useSetting('appearance')}
+          selectedValue={appearance}
           onChange={(appearance) => updateSettings({ appearance })}
         />
         <ListGroup>

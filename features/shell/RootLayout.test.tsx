@@ -61,5 +61,5 @@ test('recovers from a render error on "Try again"', async () => {
   findMediaSource.mockRestore();
   await pressControl('Try again');
   consoleError.mockRestore();
-  expect(screen.queryByText('This screen didn’t open')).toBeNull();
+  expect(screen.getByRole('heading', { name: /^(Today|Unlock everything)$/ })).toBeOnTheScreen();
 });

@@ -1,17 +1,15 @@
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { ScreenNoticeContext } from '@/components/layout/Screen';
 import { FONT_SOURCES } from '@/components/theme/fonts';
-import { useColors, useScheme } from '@/components/theme/ThemeScope';
 import { useStores } from '@/stores/hooks';
 
 import { RootStack } from './RootStack';
 import { StorageNotice } from './StorageNotice';
+import { SystemAppearance } from './SystemAppearance';
 
 const STORAGE_NOTICE = <StorageNotice />;
 
@@ -19,12 +17,6 @@ export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isProfileLoaded = useStore(useStores().runtimeStore, (state) => state.isLoaded);
   const isReady = isProfileLoaded && (areFontsLoaded || fontError !== null);
-  const scheme = useScheme();
-  const { background } = useColors();
-
-  useEffect(() => {
-    void setBackgroundColorAsync(background);
-  }, [background]);
 
   useEffect(() => {
     if (isReady) void hideAsync();
@@ -33,7 +25,7 @@ export function RootLayout(): ReactNode {
   if (!isReady) return null;
   return (
     <ScreenNoticeContext value={STORAGE_NOTICE}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <SystemAppearance />
       <RootStack />
     </ScreenNoticeContext>
   );

@@ -28,6 +28,7 @@ const ROUTES_AFTER_WELCOME = [
 ];
 
 export function RootStack(): ReactNode {
+  const scheme = useScheme();
   const { profileStore } = useStores();
   const hasCompletedWelcome = useStore(
     profileStore,
@@ -37,7 +38,7 @@ export function RootStack(): ReactNode {
   useAppLifecycle();
 
   return (
-    <ThemeProvider value={useScheme() === 'dark' ? DarkTheme : DefaultTheme}>
+    <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
       {/* A full-screen back gesture would take the story reader's swipe. */}
       <Stack screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
         <Stack.Protected guard={hasCompletedWelcome}>

@@ -1,24 +1,28 @@
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/graphics/Icon';
 import { IconTile } from '@/components/graphics/IconTile';
 import { CardButton } from '@/components/layout/Card';
 import { SKILL_DETAILS } from '@/components/skillDetails';
 import { ProgressBar } from '@/components/status/ProgressBar';
 import { Text } from '@/components/text/Text';
 import { useLayout } from '@/components/theme/useLayout';
-import { getLevelCompletion, MAX_LEVEL, qualifiesForLevelUp } from '@/lib/practice/levels';
+import { CREDIT_WINDOW_SIZE, MAX_LEVEL } from '@/lib/practice/levels';
 import type { SkillProgress } from '@/lib/storage/records';
+import { useContentAccess } from '@/stores/hooks';
+
+import { getReadinessLabel } from './levelHint';
 
 export function SkillCard({ progress }: { progress: SkillProgress }): ReactNode {
   const { isLargeText, isNarrow } = useLayout();
   const { skill, level } = progress;
   const { name, icon } = SKILL_DETAILS[skill];
-  const levelLabel = qualifiesForLevelUp(progress)
-    ? `Ready for level ${level + 1}`
-    : `Level ${level}`;
+  const levelLabel = getReadinessLabel(progress) ?? `Level ${level}`;
+  const hasLockedLevels = !useContentAccess({ kind: 'level', level: MAX_LEVEL });
 
   return (
     <CardButton
@@ -27,7 +31,7 @@ export function SkillCard({ progress }: { progress: SkillProgress }): ReactNode 
       className="flex-row items-center gap-3 py-2.5 pl-3 pr-4"
     >
       <IconTile icon={icon} hue={skill} size={44} />
-      <View className="flex-1 gap-2 pb-1">
+      <View className="flex-1 gap-1">
         <View
           className={clsx(
             !isLargeText && !isNarrow && 'flex-row flex-wrap items-center justify-between gap-x-2',
@@ -38,11 +42,15 @@ export function SkillCard({ progress }: { progress: SkillProgress }): ReactNode 
             {levelLabel}
           </Text>
         </View>
-        <ProgressBar
-          value={level - 1 + getLevelCompletion(progress)}
-          maxValue={MAX_LEVEL}
-          hue={skill}
-        />
+        <View className="min-h-4 flex-row items-center gap-2">
+          <ProgressBar
+            value={level - 1 + progress.recentCredits.length / CREDIT_WINDOW_SIZE}
+            maxValue={MAX_LEVEL}
+            hue={skill}
+            className="flex-1"
+          />
+          {hasLockedLevels && <Icon icon={Lock} size={14} color="textMuted" />}
+        </View>
       </View>
     </CardButton>
   );

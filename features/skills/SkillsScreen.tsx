@@ -28,12 +28,13 @@ function Shortcut({
   label: string;
   href: Href;
 }): ReactNode {
+  const colors = useColors();
   return (
     <CardButton
       accessibilityLabel={label}
       onPress={() => router.navigate(href)}
       className="grow items-center justify-center gap-2 px-1 py-4"
-      style={getTintStyle(useColors(), 'primaryText')}
+      style={getTintStyle(colors, 'primaryText')}
     >
       <Icon icon={icon} color="primaryText" size={22} />
       <Text variant="caption" font="bold" className="text-center">

@@ -22,14 +22,19 @@ function describeRequirement(progress: SkillProgress, isScoringOn: boolean): str
   return `${requirement} You’re at ${Math.round(getMeanCredit(progress) * 100)}%.`;
 }
 
-/** Returns the text that says what stands between the learner and the next level. */
+/** Returns undefined unless the credit window qualifies for a level-up. */
+export function getReadinessLabel(progress: SkillProgress): string | undefined {
+  return qualifiesForLevelUp(progress) ? `Ready for level ${progress.level + 1}` : undefined;
+}
+
+/** Returns the text for the unmet level-up condition. */
 export function getLevelHint(progress: SkillProgress, profile: Profile, today: LocalDate): string {
   const { fullUnlock } = profile.entitlement;
   if (qualifiesForLevelUp(progress)) {
     const condition = fullUnlock
       ? 'It opens when you finish a session, one level a day at most.'
       : PURCHASE_HINT;
-    return `Ready for level ${progress.level + 1}.\n${condition}`;
+    return `${getReadinessLabel(progress)}.\n${condition}`;
   }
   if (progress.level === MAX_LEVEL) {
     return fullUnlock ? 'This is the top level. Replay any level you like.' : PURCHASE_HINT;

@@ -1,16 +1,22 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { VirtualList } from '@/components/lists/VirtualList';
 import { isForAudience } from '@/lib/content/audience';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import type { Story } from '@/lib/content/schema';
-import { useLearnerAudience, useProfile } from '@/stores/hooks';
+import { useLearnerAudience, useStores } from '@/stores/hooks';
 
 import { StoryCard } from './StoryCard';
 
 export function StoryList({ header }: { header: ReactNode }): ReactNode {
   const audience = useLearnerAudience();
-  const bookmarks = useProfile((profile) => profile.storyBookmarks);
+  const { profileStore } = useStores();
+  // The order is fixed on focus, so that a bookmarked row does not move from under the finger.
+  const [bookmarks, setBookmarks] = useState(profileStore.getState().storyBookmarks);
+  useFocusEffect(
+    useCallback(() => setBookmarks(profileStore.getState().storyBookmarks), [profileStore]),
+  );
   const getBookmarkIndex = (story: Story): number =>
     bookmarks.findIndex(({ storyId }) => storyId === story.id);
   const stories = bundledCatalog.stories

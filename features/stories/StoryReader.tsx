@@ -6,15 +6,18 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/controls/Button';
+import { useDoubleTapGuard } from '@/components/controls/useDoubleTapGuard';
 import { Columns } from '@/components/layout/Columns';
-import { ScreenFrame, ScrollColumn } from '@/components/layout/Screen';
+import { HintedScrollColumn } from '@/components/layout/HintedScrollColumn';
+import { ScreenFrame } from '@/components/layout/Screen';
 import { ProgressTopBar, TopBar } from '@/components/layout/TopBar';
 import { MediaCard } from '@/components/media/MediaCard';
 import { MediaPreloader } from '@/components/media/MediaPreloader';
 import { EnterTransition } from '@/components/motion/EnterTransition';
 import { Heading } from '@/components/text/Heading';
 import { Paragraphs } from '@/components/text/Paragraphs';
-import { CloseButton, navigateBack } from '@/features/shell/BackButton';
+import { CloseButton } from '@/features/shell/BackButton';
+import { navigateBack } from '@/features/shell/navigateBack';
 import type { Story } from '@/lib/content/schema';
 
 import { BookmarkButton } from './BookmarkButton';
@@ -24,6 +27,7 @@ const SWIPE_COMMIT_DISTANCE = 56;
 
 export function StoryReader({ story }: { story: Story }): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);
+  const runThrottledAction = useDoubleTapGuard();
   const step = story.steps[stepIndex];
   const nextStep = story.steps[stepIndex + 1];
   if (!step) return null;
@@ -37,8 +41,9 @@ export function StoryReader({ story }: { story: Story }): ReactNode {
     .runOnJS(true)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_COMMIT_DISTANCE) moveByOffset(-Math.sign(translationX));
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) >= SWIPE_COMMIT_DISTANCE)
+        moveByOffset(-Math.sign(translationX));
     });
 
   const topBar = (
@@ -61,9 +66,17 @@ export function StoryReader({ story }: { story: Story }): ReactNode {
         onPress={() => moveByOffset(-1)}
       />
       {nextStep ? (
-        <Button trailingIcon={ArrowRight} label="Next" onPress={() => moveByOffset(1)} />
+        <Button
+          trailingIcon={ArrowRight}
+          label="Next"
+          onPress={() => runThrottledAction(() => moveByOffset(1))}
+        />
       ) : (
-        <Button trailingIcon={Check} label="Finish" onPress={navigateBack} />
+        <Button
+          trailingIcon={Check}
+          label="Finish"
+          onPress={() => runThrottledAction(navigateBack)}
+        />
       )}
     </Columns>
   );
@@ -73,7 +86,7 @@ export function StoryReader({ story }: { story: Story }): ReactNode {
       <GestureDetector gesture={swipeGesture}>
         <View collapsable={false} className="flex-1">
           <EnterTransition key={stepIndex} type="fade" style={{ flex: 1 }}>
-            <ScrollColumn>
+            <HintedScrollColumn>
               <Heading autoFocus>{step.title}</Heading>
               <MediaCard
                 mediaPath={step.image}
@@ -81,7 +94,7 @@ export function StoryReader({ story }: { story: Story }): ReactNode {
                 isDescriptionExpanded
               />
               <Paragraphs text={step.text} />
-            </ScrollColumn>
+            </HintedScrollColumn>
           </EnterTransition>
         </View>
       </GestureDetector>

@@ -5,16 +5,17 @@ import { Button } from '@/components/controls/Button';
 import { ScreenFrame } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { FeedbackView } from '@/features/feedback/FeedbackView';
-import { BackButton, navigateBack } from '@/features/shell/BackButton';
+import { BackButton } from '@/features/shell/BackButton';
+import { navigateBack } from '@/features/shell/navigateBack';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { AccessGate } from '@/features/unlock/AccessGate';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import { findAnswer } from '@/lib/practice/sessions';
-import { useProfile } from '@/stores/hooks';
+import { useSession } from '@/stores/hooks';
 
 export function AnswerReviewScreen(): ReactNode {
   const { sessionId, itemId } = useLocalSearchParams<{ sessionId: string; itemId: string }>();
-  const session = useProfile(({ sessions }) => sessions.findLast(({ id }) => id === sessionId));
+  const session = useSession(sessionId);
   const answer = session && findAnswer(session, itemId);
   const item = bundledCatalog.findScoredItem(itemId);
   if (!answer || !item) return <NotFoundScreen />;

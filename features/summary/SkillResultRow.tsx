@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { ListItem } from '@/components/lists/ListItem';
 import { SKILL_DETAILS } from '@/components/skillDetails';
 import { Text } from '@/components/text/Text';
+import { getReadinessLabel } from '@/features/skills/levelHint';
 import { sumValues } from '@/lib/arrays';
 import type { Credit, Skill } from '@/lib/content/constants';
 import { formatCount } from '@/lib/format';
-import { getSkillProgress, qualifiesForLevelUp } from '@/lib/practice/levels';
+import { getSkillProgress } from '@/lib/practice/levels';
 import { useProfile, useSetting } from '@/stores/hooks';
 
 export function SkillResultRow({ skill, credits }: { skill: Skill; credits: Credit[] }): ReactNode {
@@ -24,9 +25,7 @@ export function SkillResultRow({ skill, credits }: { skill: Skill; credits: Cred
         icon={SKILL_DETAILS[skill].icon}
         hue={skill}
         title={SKILL_DETAILS[skill].name}
-        caption={
-          qualifiesForLevelUp(progress) ? `Ready for level ${progress.level + 1}` : undefined
-        }
+        caption={getReadinessLabel(progress)}
         trailing={
           <Text variant="caption" font="bold" color="textSecondary">
             {value}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { requestReview } from 'expo-store-review';
 
-import { createProgress, findChoiceItems, PURCHASED, repeatCredit } from '@/test/factories';
+import { createProgress, findThreeCreditItems, PURCHASED, repeatCredit } from '@/test/factories';
 import {
   answerItem,
   finishSession,
@@ -11,7 +11,7 @@ import {
 } from '@/test/renderApp';
 import { getProfile } from '@/test/testDevice';
 
-const items = findChoiceItems(2);
+const items = findThreeCreditItems(2);
 const skillProgress = [createProgress({ recentCredits: repeatCredit(1) })];
 
 async function showSummary(profile = {}) {

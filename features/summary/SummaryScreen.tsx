@@ -11,8 +11,7 @@ import { LinkListItem } from '@/components/lists/ListItem';
 import { SKILL_DETAILS } from '@/components/skillDetails';
 import { StatCard } from '@/components/status/StatCard';
 import { getFeedbackHeader } from '@/features/feedback/feedbackContent';
-import { navigateBack } from '@/features/shell/BackButton';
-import { StatRow } from '@/features/today/StatRow';
+import { navigateBack } from '@/features/shell/navigateBack';
 import { groupByKey, sumValues } from '@/lib/arrays';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import { formatCount } from '@/lib/format';
@@ -20,11 +19,12 @@ import type { Session, SessionSource } from '@/lib/storage/records';
 import { useProfile } from '@/stores/hooks';
 
 import { SkillResultRow } from './SkillResultRow';
+import { StatRow } from './StatRow';
 import { CompletionCard, LevelUpCard } from './SummaryCards';
 import { useRatingRequest } from './useRatingRequest';
 
 /** A path or cue set is a step inside another screen, so it returns there. */
-function getExit(source: SessionSource): { label: string; navigate: () => void } {
+function getExitAction(source: SessionSource): { label: string; navigate: () => void } {
   switch (source.type) {
     case 'path':
       return {
@@ -40,10 +40,10 @@ function getExit(source: SessionSource): { label: string; navigate: () => void }
 
 interface SummaryScreenProps {
   session: Session;
-  runGuarded: (action: () => void) => void;
+  runThrottledAction: (action: () => void) => void;
 }
 
-export function SummaryScreen({ session, runGuarded }: SummaryScreenProps): ReactNode {
+export function SummaryScreen({ session, runThrottledAction }: SummaryScreenProps): ReactNode {
   const settings = useProfile((profile) => profile.settings);
   useRatingRequest(session.levelUps.length > 0);
 
@@ -52,12 +52,12 @@ export function SummaryScreen({ session, runGuarded }: SummaryScreenProps): Reac
     return item ? { ...answer, item } : [];
   });
   const totalCredit = sumValues(results.map(({ credit }) => credit));
-  const exit = getExit(session.source);
+  const exit = getExitAction(session.source);
 
   return (
     <Screen
       glowHue="practiceGlow"
-      footer={<Button label={exit.label} onPress={() => runGuarded(exit.navigate)} />}
+      footer={<Button label={exit.label} onPress={() => runThrottledAction(exit.navigate)} />}
     >
       <ScreenHeader
         autoFocus

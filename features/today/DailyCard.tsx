@@ -112,7 +112,7 @@ function describeSession({
 }: Extract<DailyStatus, { type: 'ready' }>): string {
   const fillCount = itemCount - reviewCount;
   const fillLabel = unseenCount === fillCount ? 'new' : 'more';
-  const duration = `${Math.ceil(itemCount * MINUTES_PER_ITEM)} min`;
+  const duration = `${Math.ceil(itemCount * MINUTES_PER_ITEM)}\u00a0min`;
   if (reviewCount > 0) {
     return `${formatCount(reviewCount, 'review')} and ${fillCount} ${fillLabel} · about ${duration}`;
   }

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
-import { createSchedule, createSession, findChoiceItems, PURCHASED, TODAY } from '@/test/factories';
+import {
+  createSchedule,
+  createSession,
+  findThreeCreditItems,
+  PURCHASED,
+  TODAY,
+} from '@/test/factories';
 import {
   advanceTime,
   enterForeground,
@@ -13,7 +19,7 @@ import {
 } from '@/test/renderApp';
 
 const TOMORROW = '2027-01-09';
-const schedulesDueTomorrow = findChoiceItems(3).map((item) =>
+const schedulesDueTomorrow = findThreeCreditItems(3).map((item) =>
   createSchedule(item, { dueDate: TOMORROW }),
 );
 
@@ -24,7 +30,7 @@ test('shows no statistics on the first day', async () => {
 
 test('shows the review count of the session, not the backlog', async () => {
   await renderApp({
-    profile: { reviewSchedules: findChoiceItems(30).map((item) => createSchedule(item)) },
+    profile: { reviewSchedules: findThreeCreditItems(30).map((item) => createSchedule(item)) },
   });
   expect(screen.getByText('4 reviews and 4 new · about 4 min')).toBeOnTheScreen();
 });
@@ -45,7 +51,7 @@ test('refreshes the date on foreground', async () => {
 });
 
 test('is caught up after the daily session', async () => {
-  await finishSession(await renderSession(findChoiceItems(1)));
+  await finishSession(await renderSession(findThreeCreditItems(1)));
   await pressControl('Back to Today');
   expect(screen.getByText('All caught up — try a skill or a path')).toBeOnTheScreen();
 });
@@ -58,13 +64,12 @@ test('still offers the daily session after a skill session', async () => {
   expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
 
-test('shows the reviews and the streak on the next day', async () => {
-  const app = await renderSession(findChoiceItems(2));
+test.each(['2 to review', '1 day streak'])('shows %p on the day after a session', async (label) => {
+  const app = await renderSession(findThreeCreditItems(2));
   await finishSession(app);
   app.device.setTime(`${TOMORROW}T09:00`);
   await restartApp(app);
-  expect(screen.getByLabelText('2 to review')).toBeOnTheScreen();
-  expect(screen.getByLabelText('1 day streak')).toBeOnTheScreen();
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
 test('hides XP and the streak when the setting is off', async () => {

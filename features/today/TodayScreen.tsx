@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { StatCard } from '@/components/status/StatCard';
 import { Footnote } from '@/components/text/Footnote';
+import { StatRow } from '@/features/summary/StatRow';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import { formatDate, formatNumber } from '@/lib/format';
 import { getDailyStatus } from '@/lib/practice/dailyStatus';
@@ -17,8 +18,8 @@ import { createSeededRandom } from '@/lib/random';
 import { useProfile, useRuntimeState } from '@/stores/hooks';
 
 import { DailyCard } from './DailyCard';
-import { StatRow } from './StatRow';
-import { FreeFeatures, PathInProgress } from './TodaySections';
+import { FreeFeatures } from './FreeFeatures';
+import { PathInProgress } from './PathInProgress';
 
 export function TodayScreen(): ReactNode {
   const profile = useProfile((state) => state);

@@ -14,10 +14,11 @@ interface AccessGateProps {
   children: ReactNode;
 }
 
-/** Guards a whole screen, so a deep link meets the same lock and audience filter as a tap. */
+/** Guards a whole screen, so the entitlement and audience checks also apply to deep links. */
 export function AccessGate({ content, children }: AccessGateProps): ReactNode {
   const isUnlocked = useContentAccess(content);
-  if (!isForAudience(content, useLearnerAudience())) return <NotFoundScreen />;
+  const audience = useLearnerAudience();
+  if (!isForAudience(content, audience)) return <NotFoundScreen />;
   if (isUnlocked) return children;
   return (
     <MessageScreen

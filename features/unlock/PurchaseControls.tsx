@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { InlineAlert, type InlineAlertProps } from '@/components/status/InlineAlert';
+import { navigateBack } from '@/features/shell/navigateBack';
 import { useScreenStore, useStores } from '@/stores/hooks';
 import type { PurchaseNotice, PurchaseState } from '@/stores/purchaseActions';
 
@@ -35,13 +36,12 @@ const NO_PRICE_ALERT: InlineAlertProps = {
   detail: 'Buying needs a connection to the store.',
 };
 
-function getAlert({
-  notice,
-  isLoadingPrice,
-  displayPrice,
-}: PurchaseState): InlineAlertProps | null {
+function getAlert(
+  { notice, isLoadingPrice, displayPrice }: PurchaseState,
+  isOwned: boolean,
+): InlineAlertProps | null {
   if (notice) return NOTICE_ALERTS[notice];
-  return !isLoadingPrice && displayPrice === null ? NO_PRICE_ALERT : null;
+  return !isOwned && !isLoadingPrice && displayPrice === null ? NO_PRICE_ALERT : null;
 }
 
 function getMainLabel({ isLoadingPrice, displayPrice }: PurchaseState): string {
@@ -49,12 +49,13 @@ function getMainLabel({ isLoadingPrice, displayPrice }: PurchaseState): string {
   return displayPrice === null ? 'Check the price again' : `Buy · ${displayPrice}`;
 }
 
-export function PurchaseControls(): ReactNode {
+/** An owner keeps Restore, because it is the only way that a Play refund takes effect. */
+export function PurchaseControls({ isOwned }: { isOwned: boolean }): ReactNode {
   const { purchaseStore, actions } = useStores();
   const { loadPrice, buyFullUnlock, restorePurchase } = actions;
   const state = useScreenStore(purchaseStore, (purchaseState) => purchaseState);
   const { activeOperation, isLoadingPrice, displayPrice } = state;
-  const alert = getAlert(state);
+  const alert = getAlert(state, isOwned);
 
   useEffect(() => {
     void loadPrice();
@@ -67,12 +68,16 @@ export function PurchaseControls(): ReactNode {
           <InlineAlert {...alert} />
         </View>
       )}
-      <Button
-        label={getMainLabel(state)}
-        isLoading={isLoadingPrice || activeOperation === 'buy'}
-        isDisabled={activeOperation !== null}
-        onPress={displayPrice === null ? loadPrice : buyFullUnlock}
-      />
+      {isOwned ? (
+        <Button label="Done" onPress={navigateBack} />
+      ) : (
+        <Button
+          label={getMainLabel(state)}
+          isLoading={isLoadingPrice || activeOperation === 'buy'}
+          isDisabled={activeOperation !== null}
+          onPress={displayPrice === null ? loadPrice : buyFullUnlock}
+        />
+      )}
       <Button
         variant="text"
         label="Restore"

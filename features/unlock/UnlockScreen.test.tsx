@@ -59,6 +59,12 @@ test('offers no Buy button to an owner', async () => {
   expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
 });
 
+test('offers Buy again after an owner’s Restore finds no purchase', async () => {
+  await renderApp({ url: '/unlock', profile: { entitlement: PURCHASED } });
+  await pressControl('Restore');
+  expect(screen.getByRole('button', { name: /^Buy/ })).toBeEnabled();
+});
+
 describe('a purchase that completes later', () => {
   test('unlocks at launch', async () => {
     const device = createTestDevice();
@@ -83,7 +89,7 @@ describe('a purchase that completes later', () => {
 
 describe('a deep link', () => {
   test.each(['/story/airport', '/out-loud/outLoud-0001', `/path/${path.id}/${path.steps[0].id}`])(
-    'to %s meets the lock',
+    'to %s is blocked without the entitlement',
     async (url) => {
       await renderApp({ url });
       expect(screen.getByText(/This comes with the full unlock/)).toBeOnTheScreen();

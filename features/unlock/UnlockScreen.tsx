@@ -5,14 +5,13 @@ import Speech from 'lucide-react-native/icons/speech';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
 import { ScreenFrame, ScrollColumn } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListItem } from '@/components/lists/ListItem';
 import { Footnote } from '@/components/text/Footnote';
 import { Heading } from '@/components/text/Heading';
 import { Text } from '@/components/text/Text';
-import { navigateBack } from '@/features/shell/BackButton';
+import { navigateBack } from '@/features/shell/navigateBack';
 import { isForAudience } from '@/lib/content/audience';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import type { Audience } from '@/lib/content/constants';
@@ -70,11 +69,7 @@ export function UnlockScreen(): ReactNode {
   }, [isPurchased, wasPurchasedOnOpen]);
 
   return (
-    <ScreenFrame
-      footer={
-        isAlreadyOwned ? <Button label="Done" onPress={navigateBack} /> : <PurchaseControls />
-      }
-    >
+    <ScreenFrame footer={<PurchaseControls isOwned={isAlreadyOwned} />}>
       <ScrollColumn banner={<UnlockBanner />}>
         <View className="gap-1 pb-1">
           <Text variant="overline" color="primaryText" className="text-center">

@@ -3,18 +3,22 @@ import { screen } from '@testing-library/react-native';
 import { pressControl, renderApp, restartApp } from '@/test/renderApp';
 import { getProfile } from '@/test/testDevice';
 
-test('saves the three answers and is not shown again', async () => {
+test('saves the three answers', async () => {
   const app = await renderApp({ profile: null });
   for (const name of [/^Teen mode/, /^Calm feedback/, /^Show XP/])
     await pressControl(name, 'switch');
   await pressControl('Save and continue');
-  const restartedApp = await restartApp(app);
-
-  expect(getProfile(restartedApp).settings).toMatchObject({
+  expect(getProfile(app).settings).toMatchObject({
     teenMode: true,
     calmFeedback: false,
     showXpStreak: false,
   });
+});
+
+test('is not shown after a restart', async () => {
+  const app = await renderApp({ profile: null });
+  await pressControl('Save and continue');
+  await restartApp(app);
   expect(screen.getByText('Your first session')).toBeOnTheScreen();
 });
 

@@ -8,7 +8,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { PhraseArt } from '@/components/graphics/PhraseArt';
-import { ScreenFrame, ScrollColumn } from '@/components/layout/Screen';
+import { HintedScrollColumn } from '@/components/layout/HintedScrollColumn';
+import { ScreenFrame } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { SwitchListItem } from '@/components/lists/SwitchListItem';
 import { Footnote } from '@/components/text/Footnote';
@@ -18,9 +19,10 @@ import { useLayout } from '@/components/theme/useLayout';
 import { useActions, useSetting } from '@/stores/hooks';
 
 function WelcomeBanner(): ReactNode {
+  const { columnStyle } = useLayout();
   return (
     <View className="gap-5 pb-3 pt-2">
-      <View className="flex-row items-center gap-2.5" style={useLayout().columnStyle}>
+      <View className="flex-row items-center gap-2.5" style={columnStyle}>
         <Image
           source={require('@/assets/icons/logo.png')}
           style={{ width: 36, height: 36, borderRadius: 10 }}
@@ -44,7 +46,7 @@ export function WelcomeScreen(): ReactNode {
 
   return (
     <ScreenFrame footer={<Button label="Save and continue" onPress={saveAnswers} />}>
-      <ScrollColumn banner={<WelcomeBanner />}>
+      <HintedScrollColumn banner={<WelcomeBanner />}>
         <View className="gap-2">
           <Heading variant="display">Practise reading people.</Heading>
           <Text color="textSecondary">
@@ -80,7 +82,7 @@ export function WelcomeScreen(): ReactNode {
         <View className="grow justify-end">
           <Footnote icon={ShieldCheck} text="No account. Everything stays on this phone." />
         </View>
-      </ScrollColumn>
+      </HintedScrollColumn>
     </ScreenFrame>
   );
 }

@@ -1,4 +1,4 @@
-export const STORE_TIMEOUT_MILLISECONDS = 15_000;
+const STORE_TIMEOUT_MILLISECONDS = 15_000;
 
 export class StoreTimeoutError extends Error {
   constructor() {

@@ -44,8 +44,6 @@ export const PATH_ICONS = [
   'shield',
   'compass',
   'leaf',
-  'briefcase',
-  'heart',
   'hand',
   'scan-face',
 ] as const;

@@ -49,6 +49,11 @@ describe('on a small glossary', () => {
     expect(findTerms('pause')).toEqual(['Pause', 'Delay']);
   });
 
+  test('ranks a whole word above a prefix', () => {
+    const search = createGlossarySearch([createEntry('Keen', 'Yes'), createEntry('Short', 'K.')]);
+    expect(search('k', null).map(({ term }) => term)).toEqual(['Short', 'Keen']);
+  });
+
   test('matches only at the start of a word', () => {
     expect(findTerms('use')).toEqual([]);
   });

@@ -11,8 +11,8 @@ interface IndexedEntry {
 }
 
 /**
- * Removes case, accents, apostrophes and punctuation. Every word is preceded by one space, so a
- * substring test between two normalized texts matches only at the start of a word.
+ * Removes case, accents, apostrophes and punctuation. Every word has a space on both sides, so a
+ * substring test can match the start of a word or a whole word.
  */
 function normalizeText(text: string): string {
   const words = text
@@ -22,7 +22,7 @@ function normalizeText(text: string): string {
     .replace(/[\ud800-\udbff][\udc00-\udfff]|[\u2600-\u27bf]/g, ' $& ')
     .replace(/[\s!-/:-@“”„«»…–—¿¡]+/g, ' ')
     .trim();
-  return ` ${words}`;
+  return ` ${words} `;
 }
 
 function indexEntry(entry: GlossaryEntry): IndexedEntry {
@@ -39,7 +39,7 @@ function getQueryWords(query: string): string[] {
   return words.length > 0 ? words : tokens;
 }
 
-/** Results contain every query word. Term matches come first, then phrase matches, each A to Z. */
+/** Results contain every query word. Whole words rank above prefixes, and terms above phrases. */
 export function createGlossarySearch(entries: readonly GlossaryEntry[]): GlossarySearch {
   const indexedEntries = entries
     .map(indexEntry)
@@ -48,10 +48,12 @@ export function createGlossarySearch(entries: readonly GlossaryEntry[]): Glossar
   return (query, skill) => {
     const queryWords = getQueryWords(query);
     const queryText = queryWords.join('');
+    const wholeWordText = `${queryText} `;
 
     function getRank({ termText, phraseText }: IndexedEntry): number {
-      if (termText.includes(queryText)) return 0;
-      return phraseText.includes(queryText) ? 1 : 2;
+      if (termText.includes(wholeWordText)) return 0;
+      if (phraseText.includes(wholeWordText)) return 1;
+      return termText.includes(queryText) ? 2 : 3;
     }
 
     return indexedEntries

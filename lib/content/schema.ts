@@ -153,14 +153,12 @@ export type SceneLine = z.infer<typeof sceneLineSchema>;
 export type Option = z.infer<typeof optionSchema>;
 export type ScoredItem = z.infer<typeof scoredItemSchema>;
 export type EyesFacesItem = z.infer<typeof eyesFacesItemSchema>;
-export type ExampleReply = z.infer<typeof exampleReplySchema>;
 export type OutLoudItem = z.infer<typeof outLoudItemSchema>;
 export type GlossaryEntry = z.infer<typeof glossaryEntrySchema>;
 export type LessonStep = z.infer<typeof lessonStepSchema>;
 export type PracticeStep = z.infer<typeof practiceStepSchema>;
 export type PathStep = LessonStep | PracticeStep;
 export type Path = z.infer<typeof pathSchema>;
-export type StoryStep = z.infer<typeof storyStepSchema>;
 export type Story = z.infer<typeof storySchema>;
 
 export interface ContentBank {

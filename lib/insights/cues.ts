@@ -10,7 +10,7 @@ export interface CueSummary {
   answerCount: number;
   /** The number of answers with less than full credit. */
   errorCount: number;
-  lostCredit: number;
+  creditDeficit: number;
 }
 
 function summarizeCues(answers: readonly FirstAnswer[]): CueSummary[] {
@@ -18,14 +18,14 @@ function summarizeCues(answers: readonly FirstAnswer[]): CueSummary[] {
     cueId,
     answerCount: cueAnswers.length,
     errorCount: cueAnswers.filter(({ option }) => option.credit < 1).length,
-    lostCredit: sumValues(cueAnswers.map(({ option }) => 1 - option.credit)),
+    creditDeficit: sumValues(cueAnswers.map(({ option }) => 1 - option.credit)),
   }));
 }
 
 export function selectWeakCues(answers: readonly FirstAnswer[]): CueSummary[] {
   return summarizeCues(answers)
-    .filter((cue) => 1 - cue.lostCredit / cue.answerCount <= MAX_WEAK_CUE_MEAN_CREDIT)
-    .sort((first, second) => second.lostCredit - first.lostCredit)
+    .filter((cue) => 1 - cue.creditDeficit / cue.answerCount <= MAX_WEAK_CUE_MEAN_CREDIT)
+    .sort((first, second) => second.creditDeficit - first.creditDeficit)
     .slice(0, MAX_LISTED_CUE_COUNT);
 }
 

@@ -1,9 +1,9 @@
-import { findChoiceItems, getOption } from '@/test/factories';
+import { findThreeCreditItems, getOption } from '@/test/factories';
 
 import { addLocalDays } from '../dates';
 import { summarizeWeeks } from './weeks';
 
-const [item] = findChoiceItems(1);
+const [item] = findThreeCreditItems(1);
 const createAnswer = (date, credit = 1) => ({ item, date, option: getOption(item, credit) });
 
 test('averages credit over weeks that start on Monday', () => {

@@ -1,6 +1,6 @@
 import { updateRecords, upsertRecord } from '../arrays';
 import { toLocalDate } from '../dates';
-import { applyLevelUp } from './levels';
+import { applyLevelUp, getSkillProgress } from './levels';
 import { markStepCompleted } from './paths';
 import { closeSession, findOpenSession, getUnansweredItemIds } from './sessions';
 import { updateStreak } from './streak';
@@ -16,7 +16,7 @@ export function applySessionFinish(profile: Profile, now: Date): Partial<Profile
     applyLevelUp(progress, profile.entitlement, today),
   );
   const levelUps = skillProgress
-    .filter((progress) => !profile.skillProgress.includes(progress))
+    .filter(({ skill, level }) => level > getSkillProgress(profile.skillProgress, skill).level)
     .map(({ skill, level }) => ({ skill, level }));
   const finishedSession: Session = { ...closeSession(session, now), finishDate: today, levelUps };
   const { source } = session;

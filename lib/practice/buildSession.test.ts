@@ -61,6 +61,14 @@ describe('reviews', () => {
     expect(buildPlan({ reviewSchedules }).items).toContain(firstItem);
   });
 
+  test('include at most one safety item', () => {
+    const isSafetyItem = ({ tags }) => tags.includes('safety');
+    const reviewSchedules = findItems()
+      .filter(isSafetyItem)
+      .map((item) => createSchedule(item));
+    expect(buildPlan({ reviewSchedules }).items.filter(isSafetyItem)).toHaveLength(1);
+  });
+
   test('put the earliest due date first among equal credits', () => {
     const lastItem = findItems().at(-1)!;
     const reviewSchedules = [...backlog, createSchedule(lastItem, { dueDate: '2026-05-01' })];

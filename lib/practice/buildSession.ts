@@ -4,7 +4,8 @@ import { fillSession, type SkillPool } from './fillSession';
 import { getMeanCredit, getPracticeLevel, getSkillProgress } from './levels';
 import { getStepItems } from './paths';
 import { indexSchedules } from './schedule';
-import { selectReviews, takeDistinctVariants } from './selectReviews';
+import { selectReviews } from './selectReviews';
+import { createNewVariantPredicate, takeAcceptedItems } from './variety';
 import type { Catalog } from '../content/catalog';
 import type { Level, Skill } from '../content/constants';
 import type { ScoredItem } from '../content/schema';
@@ -70,14 +71,23 @@ function buildCueSession(
   { catalog, profile }: BuildContext,
 ): SessionPlan {
   const schedules = indexSchedules(profile.reviewSchedules);
-  const getSortKey = (item: ScoredItem): string =>
-    `${schedules.get(item.id)?.lastAnswerDate ?? ''} ${item.level} ${item.id}`;
+
+  function compareItems(first: ScoredItem, second: ScoredItem): number {
+    const firstDate = schedules.get(first.id)?.lastAnswerDate ?? '';
+    const secondDate = schedules.get(second.id)?.lastAnswerDate ?? '';
+    if (firstDate === secondDate) return first.level - second.level;
+    return firstDate < secondDate ? -1 : 1;
+  }
+
   const items = catalog
     .getItemsForCue(cueId)
     .filter(createEligibilityPredicate(profile))
     .filter((item) => itemId === undefined || item.id === itemId)
-    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
-  return { items: takeDistinctVariants(items, CUE_SESSION_ITEM_COUNT), reviewCount: 0 };
+    .sort(compareItems);
+  return {
+    items: takeAcceptedItems(items, CUE_SESSION_ITEM_COUNT, createNewVariantPredicate),
+    reviewCount: 0,
+  };
 }
 
 function buildPathSession(

@@ -7,7 +7,7 @@ export type DailyStatus = { reviewCount: number } & (
   | { type: 'first'; itemCount: number }
   | { type: 'ready'; itemCount: number; unseenCount: number }
   | { type: 'paused'; session: Session }
-  | { type: 'caughtUp'; itemCount: number }
+  | { type: 'caughtUp' }
 );
 
 export function getDailyStatus(context: BuildContext): DailyStatus {
@@ -22,12 +22,10 @@ export function getDailyStatus(context: BuildContext): DailyStatus {
     return { type: 'paused', session, reviewCount: dueSchedules.length };
   }
 
-  const finishedSession = sessions.findLast(
+  const isFinishedToday = sessions.some(
     ({ source, finishDate }) => source.type === 'daily' && finishDate === context.today,
   );
-  if (finishedSession) {
-    return { type: 'caughtUp', itemCount: finishedSession.answers.length, reviewCount: 0 };
-  }
+  if (isFinishedToday) return { type: 'caughtUp', reviewCount: 0 };
 
   const { items, reviewCount } = buildSession({ type: 'daily' }, context);
   const itemCount = items.length;

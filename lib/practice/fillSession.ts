@@ -3,6 +3,7 @@ import type { ScoredItem } from '../content/schema';
 import { pickRandomValue, pickWeightedValue, type RandomSource } from '../random';
 import type { ItemPredicate } from './access';
 import type { SchedulesByItemId } from './schedule';
+import { createVarietyPredicate } from './variety';
 
 const NULL_SIGNAL_SHARE = 0.25;
 
@@ -50,20 +51,6 @@ function needsNullSignal(selectedItems: readonly ScoredItem[], itemCount: number
   const selectedCount = selectedItems.filter((item) => item.isNullSignal).length;
   const missingCount = Math.ceil(itemCount * NULL_SIGNAL_SHARE) - selectedCount;
   return missingCount >= itemCount - selectedItems.length;
-}
-
-function isSafetyItem(item: ScoredItem): boolean {
-  return item.tags.includes('safety');
-}
-
-/** Rejects a second item of a variant group, and a second item about danger to the learner. */
-function createVarietyPredicate(selectedItems: readonly ScoredItem[]): ItemPredicate {
-  const selectedGroupIds = new Set(selectedItems.map((item) => item.variantGroupId));
-  const hasSafetyItem = selectedItems.some(isSafetyItem);
-  return (item) => {
-    if (item.variantGroupId && selectedGroupIds.has(item.variantGroupId)) return false;
-    return !(hasSafetyItem && isSafetyItem(item));
-  };
 }
 
 function pickNextItem(

@@ -38,18 +38,13 @@ export function getPracticeLevel({ level }: SkillProgress, entitlement: Entitlem
   return canAccessContent({ kind: 'level', level }, entitlement) ? level : FREE_LEVEL;
 }
 
-/** Returns a fraction in [0, 1] that is 1 exactly when the credit window meets the threshold. */
-export function getLevelCompletion({ recentCredits }: SkillProgress): number {
-  const requiredCredit = CREDIT_WINDOW_SIZE * LEVEL_UP_MEAN_CREDIT;
-  return Math.min(
-    recentCredits.length / CREDIT_WINDOW_SIZE,
-    sumValues(recentCredits) / requiredCredit,
-  );
-}
-
 /** Ignores the purchase and the one-a-day limit. */
 export function qualifiesForLevelUp(progress: SkillProgress): boolean {
-  return progress.level < MAX_LEVEL && getLevelCompletion(progress) >= 1;
+  return (
+    progress.level < MAX_LEVEL &&
+    progress.recentCredits.length >= CREDIT_WINDOW_SIZE &&
+    getMeanCredit(progress) >= LEVEL_UP_MEAN_CREDIT
+  );
 }
 
 /** Returns `progress` itself when there is no level-up, so a blocked one keeps its window. */

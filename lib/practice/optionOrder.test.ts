@@ -1,8 +1,8 @@
-import { findChoiceItems, findItems } from '@/test/factories';
+import { findThreeCreditItems, findItems } from '@/test/factories';
 
 import { getOrderedOptions } from './optionOrder';
 
-const [item] = findChoiceItems(1);
+const [item] = findThreeCreditItems(1);
 const sessionIds = Array.from({ length: 900 }, (_, index) => `session-${index}`);
 
 test('is stable for a session and item', () => {

@@ -1,8 +1,8 @@
-import { createSchedule, findChoiceItems, TODAY } from '@/test/factories';
+import { createSchedule, findThreeCreditItems, TODAY } from '@/test/factories';
 
 import { updateSchedule } from './schedule';
 
-const [item] = findChoiceItems(1);
+const [item] = findThreeCreditItems(1);
 const createAnswer = (credit) => ({ itemId: item.id, optionId: 'z', credit });
 
 test.each([

@@ -1,37 +1,37 @@
 import { groupByKey } from '../arrays';
+import type { SchedulesByItemId } from './schedule';
+import { createVarietyPredicate, takeAcceptedItems } from './variety';
+import { CREDITS } from '../content/constants';
 import type { ScoredItem } from '../content/schema';
 import type { LocalDate } from '../dates';
-import type { SchedulesByItemId } from './schedule';
+import type { ReviewSchedule } from '../storage/records';
 
-const NOT_DUE_KEY = '';
+interface Review {
+  item: ScoredItem;
+  schedule: ReviewSchedule;
+}
 
-/** Returns up to `limit` due items, by last credit and then due date, one per variant group. */
+/** Sorts the distinct dates, not the reviews, so the cost is linear in the size of the backlog. */
+function sortByDueDate(reviews: readonly Review[]): Review[] {
+  const reviewsByDate = groupByKey(reviews, ({ schedule }) => schedule.dueDate);
+  return [...reviewsByDate.keys()].sort().flatMap((date) => reviewsByDate.get(date) ?? []);
+}
+
+/** Returns up to `limit` due items, by last credit and then due date. */
 export function selectReviews(
   pool: readonly ScoredItem[],
   schedules: SchedulesByItemId,
   today: LocalDate,
   limit: number,
 ): ScoredItem[] {
-  // Sorting the distinct keys, not the items, keeps the cost linear in the size of the backlog.
-  const itemsBySortKey = groupByKey(pool, (item) => {
+  const dueReviews: Review[] = [];
+  for (const item of pool) {
     const schedule = schedules.get(item.id);
-    const isDue = schedule && schedule.dueDate <= today;
-    return isDue ? `${schedule.lastCredit} ${schedule.dueDate}` : NOT_DUE_KEY;
-  });
-  itemsBySortKey.delete(NOT_DUE_KEY);
-  const dueItems = [...itemsBySortKey.keys()]
-    .sort()
-    .flatMap((key) => itemsBySortKey.get(key) ?? []);
-  return takeDistinctVariants(dueItems, limit);
-}
-
-/** Returns the first `limit` items, skipping any whose variant group is already taken. */
-export function takeDistinctVariants(items: readonly ScoredItem[], limit: number): ScoredItem[] {
-  const itemsByGroupId = new Map<string, ScoredItem>();
-  for (const item of items) {
-    if (itemsByGroupId.size === limit) break;
-    const groupId = item.variantGroupId ?? item.id;
-    if (!itemsByGroupId.has(groupId)) itemsByGroupId.set(groupId, item);
+    if (schedule && schedule.dueDate <= today) dueReviews.push({ item, schedule });
   }
-  return [...itemsByGroupId.values()];
+
+  const orderedItems = CREDITS.flatMap((credit) =>
+    sortByDueDate(dueReviews.filter(({ schedule }) => schedule.lastCredit === credit)),
+  ).map(({ item }) => item);
+  return takeAcceptedItems(orderedItems, limit, createVarietyPredicate);
 }

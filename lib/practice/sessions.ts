@@ -56,7 +56,7 @@ export function appendSession(
   return [...closedSessions, session].slice(-MAX_STORED_SESSION_COUNT);
 }
 
-export function setSessionState(session: Session, state: 'active' | 'paused'): Session {
+export function applySessionState(session: Session, state: 'active' | 'paused'): Session {
   return session.state === state ? session : { ...session, state };
 }
 
@@ -67,9 +67,13 @@ export function advanceSession(session: Session): Session {
   return isAnswered && !isLastItem ? { ...session, index: session.index + 1 } : session;
 }
 
+export function isSessionExpired(session: Session, now: Date): boolean {
+  return differenceInHours(now, session.startedAt) >= SESSION_TIMEOUT_HOURS;
+}
+
 /** Only a paused session expires, so a session never closes mid-question. */
 export function closeExpiredSession(session: Session, now: Date): Session {
-  const isExpired = differenceInHours(now, session.startedAt) >= SESSION_TIMEOUT_HOURS;
+  const isExpired = isSessionExpired(session, now);
   return session.state === 'paused' && isExpired ? closeSession(session, now) : session;
 }
 

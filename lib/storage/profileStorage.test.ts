@@ -92,14 +92,14 @@ describe.each([
 
 describe('a write that throws', () => {
   async function failOneSave() {
-    const opened = await openStorage();
+    const storageFixture = await openStorage();
     const setItem = jest
-      .spyOn(opened.keyValueStorage, 'setItem')
+      .spyOn(storageFixture.keyValueStorage, 'setItem')
       .mockRejectedValue(new Error('disk full'));
-    opened.storage.saveRecords({ excludedItemIds: ['tone-0001'] });
-    await opened.storage.flushWrites();
+    storageFixture.storage.saveRecords({ excludedItemIds: ['tone-0001'] });
+    await storageFixture.storage.flushWrites();
     setItem.mockRestore();
-    return opened;
+    return storageFixture;
   }
 
   test('is reported', async () => {

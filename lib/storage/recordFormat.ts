@@ -15,7 +15,7 @@ import {
   type RecordName,
 } from './records';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** `value` holds whatever could be recovered. It is absent when nothing could. */
 export interface ParseResult<T> {

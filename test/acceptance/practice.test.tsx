@@ -5,7 +5,7 @@ import { SKILLS } from '@/lib/content/constants';
 import {
   createProgress,
   createSchedule,
-  findChoiceItems,
+  findThreeCreditItems,
   PURCHASED,
   repeatCredit,
   TODAY,
@@ -21,7 +21,7 @@ import {
 } from '../renderApp';
 import { getProfile, getSessionItems } from '../testDevice';
 
-const [item] = findChoiceItems(1);
+const [item] = findThreeCreditItems(1);
 
 describe('check 1: first session', () => {
   test('has 8 level-1 items and never opens Unlock', async () => {
@@ -80,7 +80,7 @@ describe('check 3: partial credit', () => {
 
 describe('check 4: scoring off', () => {
   async function answerThreeItems() {
-    const app = await renderSession(findChoiceItems(3), {
+    const app = await renderSession(findThreeCreditItems(3), {
       settings: { scoringOn: false, calmFeedback: false },
       skillProgress: [createProgress({ xp: 40 })],
     });

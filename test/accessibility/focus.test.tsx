@@ -3,11 +3,11 @@ import { AccessibilityInfo } from 'react-native';
 
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 
-import { findChoiceItems, findItems, PURCHASED } from '../factories';
+import { findThreeCreditItems, findItems, PURCHASED } from '../factories';
 import { getReadableText } from '../hostTree';
 import { answerItem, finishSession, pressControl, renderApp, renderSession } from '../renderApp';
 
-const [textItem] = findChoiceItems(1);
+const [textItem] = findThreeCreditItems(1);
 const [photoItem] = findItems({ kind: 'choice', mediaType: 'photo', skill: 'bodyCues' });
 
 /** Lays out every heading, and returns the texts of those that then took focus. */

@@ -2,12 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { findChoiceItems, findItems } from '../factories';
+import { findThreeCreditItems, findItems } from '../factories';
 import { activePlayers } from '../fakeVideo';
 import { getAccessibleElements, getHostElements } from '../hostTree';
 import { answerItem, finishSession, pressControl, renderSession, selectCredit } from '../renderApp';
 
-const [textItem] = findChoiceItems(1);
+const [textItem] = findThreeCreditItems(1);
 
 describe.each([true, false])('after reduce motion changes to %p', (isReduced) => {
   async function renderWithSetting(items = [textItem]) {

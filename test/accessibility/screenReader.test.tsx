@@ -1,10 +1,12 @@
 import { readdirSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { getAccessibleElements, getLabel, getStyle, getTextContent } from '../hostTree';
 import { renderScreenState, SCREEN_STATES, STATES_BY_ROUTE } from './screenStates';
 
+const SPOKEN_ROLES = ['button', 'radio', 'switch', ...(Platform.OS === 'android' ? ['tab'] : [])];
 const REQUIRED_STATE_BY_ROLE = { radio: 'checked', switch: 'checked', tab: 'selected' };
 
 function findControlFaults(control) {
@@ -12,7 +14,7 @@ function findControlFaults(control) {
   const requiredState = REQUIRED_STATE_BY_ROLE[role];
   const { minHeight, minWidth } = getStyle(control);
   return [
-    !role && 'no role',
+    !SPOKEN_ROLES.includes(role) && 'no role that the screen reader speaks',
     !getLabel(control) && 'no name',
     requiredState &&
       typeof accessibilityState[requiredState] !== 'boolean' &&

@@ -4,7 +4,7 @@ import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import {
   createProfile,
   createSession,
-  findChoiceItems,
+  findThreeCreditItems,
   findItems,
   getOption,
   NOON,
@@ -15,7 +15,7 @@ import { pressControl, renderApp } from '../renderApp';
 const buyer = createSampleProfile('month', bundledCatalog, new Date(NOON));
 const freeLearner = createProfile();
 const [path] = bundledCatalog.paths;
-const [textItem] = findChoiceItems(1);
+const [textItem] = findThreeCreditItems(1);
 
 function createSessionState(item, credit?, sessionFields = {}, calmFeedback = false) {
   const answers =

@@ -111,7 +111,7 @@ export const SESSION_SCENARIOS: Scenario[] = [
   }),
   showQuestion('picture-what-changed', findItems({ kind: 'whatChanged', mediaType: 'photo' })),
   showQuestion('video-waiting', videoItems),
-  showQuestion('video-playing', videoItems, { steps: [pressControl('Play at half speed')] }),
+  showQuestion('video-playing', videoItems, { steps: [pressControl('Half speed')] }),
   showQuestion('video-ended', videoItems, {
     steps: [pressControl('Play'), (page) => page.waitForTimeout(4000)],
   }),

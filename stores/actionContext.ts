@@ -18,7 +18,7 @@ export interface RuntimeState {
 }
 
 /** What every group of actions works on. */
-export interface StoreContext {
+export interface ActionContext {
   services: Services;
   catalog: Catalog;
   storage: ProfileStorage;
@@ -29,7 +29,7 @@ export interface StoreContext {
   updateProfile: (getChanges: (profile: Profile, now: Date) => Partial<Profile>) => void;
 }
 
-export function createStoreContext(services: Services, catalog: Catalog): StoreContext {
+export function createActionContext(services: Services, catalog: Catalog): ActionContext {
   const profileStore = createStore<Profile>(createDefaultProfile);
   const runtimeStore = createStore<RuntimeState>(() => ({
     isLoaded: false,
@@ -43,7 +43,7 @@ export function createStoreContext(services: Services, catalog: Catalog): StoreC
   }));
   const storage = createProfileStorage(services.keyValueStorage, storageStatusStore.setState);
 
-  const updateProfile: StoreContext['updateProfile'] = (getChanges) => {
+  const updateProfile: ActionContext['updateProfile'] = (getChanges) => {
     const profile = profileStore.getState();
     const changedEntries = Object.entries(getChanges(profile, services.getCurrentTime())).filter(
       ([name, records]) => records !== profile[name as RecordName],

@@ -1,0 +1,35 @@
+import type { ItemPredicate } from './access';
+import type { ScoredItem } from '../content/schema';
+
+type PredicateFactory = (selectedItems: readonly ScoredItem[]) => ItemPredicate;
+
+function isSafetyItem(item: ScoredItem): boolean {
+  return item.tags.includes('safety');
+}
+
+/** Rejects an item whose variant group is already in `selectedItems`. */
+export function createNewVariantPredicate(selectedItems: readonly ScoredItem[]): ItemPredicate {
+  const selectedGroupIds = new Set(selectedItems.map((item) => item.variantGroupId));
+  return ({ variantGroupId }) => !variantGroupId || !selectedGroupIds.has(variantGroupId);
+}
+
+/** Also rejects a second item about danger to the learner. */
+export function createVarietyPredicate(selectedItems: readonly ScoredItem[]): ItemPredicate {
+  const isNewVariant = createNewVariantPredicate(selectedItems);
+  if (!selectedItems.some(isSafetyItem)) return isNewVariant;
+  return (item) => isNewVariant(item) && !isSafetyItem(item);
+}
+
+/** Returns up to `limit` items in order, each accepted by the predicate for those before it. */
+export function takeAcceptedItems(
+  items: readonly ScoredItem[],
+  limit: number,
+  createPredicate: PredicateFactory,
+): ScoredItem[] {
+  const selectedItems: ScoredItem[] = [];
+  for (const item of items) {
+    if (selectedItems.length === limit) break;
+    if (createPredicate(selectedItems)(item)) selectedItems.push(item);
+  }
+  return selectedItems;
+}
