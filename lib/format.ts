@@ -7,6 +7,7 @@ const DATE_PATTERNS = {
   dayMonth: 'd MMM',
   dayMonthYear: 'd MMM yyyy',
   weekday: 'EEEE d MMMM',
+  weekdayTime: "EEEE 'at' h:mm aaa",
 };
 
 export function formatNumber(value: number): string {

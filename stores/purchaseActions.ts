@@ -12,6 +12,7 @@ export interface PurchaseState {
   displayPrice: string | null;
   activeOperation: 'buy' | 'restore' | null;
   notice: PurchaseNotice | null;
+  hasUnlockNotice: boolean;
 }
 
 export const INITIAL_PURCHASE_STATE: PurchaseState = {
@@ -19,6 +20,7 @@ export const INITIAL_PURCHASE_STATE: PurchaseState = {
   displayPrice: null,
   activeOperation: null,
   notice: null,
+  hasUnlockNotice: false,
 };
 
 export interface PurchaseActions {
@@ -27,6 +29,7 @@ export interface PurchaseActions {
   buyFullUnlock: () => Promise<void>;
   restorePurchase: () => Promise<void>;
   refreshOwnership: () => Promise<void>;
+  dismissUnlockNotice: () => void;
   /** Returns the unsubscriber. */
   subscribeToOwnership: () => () => void;
 }
@@ -47,7 +50,7 @@ export function createPurchaseActions(
       },
     }));
     revalidateOpenSession(context);
-    purchaseStore.setState({ notice: null });
+    purchaseStore.setState({ notice: null, hasUnlockNotice: fullUnlock });
   }
 
   function applyOwnership(ownership: Ownership): void {
@@ -91,6 +94,8 @@ export function createPurchaseActions(
       }),
 
     refreshOwnership: async () => applyOwnership(await billing.checkOwnership()),
+
+    dismissUnlockNotice: () => purchaseStore.setState({ hasUnlockNotice: false }),
 
     subscribeToOwnership: () => billing.subscribeToOwnership(applyOwnership),
   };

@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { Text } from '../text/Text';
 
 interface StepperProps {
-  /** A plural noun for the accessible names, such as "daily items". */
+  /** A plural noun for the accessible names, such as "daily moments". */
   unitLabel: string;
   value: number;
   minValue: number;

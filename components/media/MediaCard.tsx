@@ -15,6 +15,8 @@ interface MediaCardProps {
   isDescriptionExpanded: boolean;
   isEyesCrop?: boolean;
   autoplay?: boolean;
+  /** Replaces the description below the media. */
+  caption?: ReactNode;
 }
 
 export function MediaCard({
@@ -23,6 +25,7 @@ export function MediaCard({
   isDescriptionExpanded,
   isEyesCrop,
   autoplay = false,
+  caption,
 }: MediaCardProps): ReactNode {
   const { source, reportError } = useMediaSource(mediaPath);
   const isVideo = isVideoPath(mediaPath);
@@ -42,7 +45,9 @@ export function MediaCard({
       ) : (
         <Picture {...mediaProps} isEyesCrop={isEyesCrop} />
       )}
-      <DescriptionPanel descriptions={[description]} isAlwaysExpanded={isDescriptionExpanded} />
+      {caption ?? (
+        <DescriptionPanel descriptions={[description]} isAlwaysExpanded={isDescriptionExpanded} />
+      )}
     </Card>
   );
 }

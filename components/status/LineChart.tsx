@@ -68,11 +68,11 @@ function Plot({ points, hue }: Omit<LineChartProps, 'band'>): ReactNode {
   );
 }
 
-/** Becomes a list with large text. Screen readers get the same list. */
+/** Becomes a list with large text or a single point. Screen readers get the same list. */
 export function LineChart({ points, hue, band }: LineChartProps): ReactNode {
   const { isLargeText } = useLayout();
   const description = points.map((point) => point.description).join('\n');
-  if (isLargeText) return <Text color="textSecondary">{description}</Text>;
+  if (isLargeText || points.length < 2) return <Text color="textSecondary">{description}</Text>;
 
   return (
     <View accessible role="img" aria-label={description} className="gap-1">

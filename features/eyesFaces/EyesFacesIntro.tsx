@@ -47,7 +47,7 @@ export function EyesFacesIntro({ onStart }: { onStart: () => void }): ReactNode 
           caption="Keep your answer or change it."
         />
       </ListGroup>
-      <Footnote text="This is practice, not a diagnosis. The faces are computer-rendered and shown close up." />
+      <Footnote text="This is practice, not a diagnosis. The faces are computer-rendered and shown close up. You see the answers at the end, and a run isn’t saved if you leave early." />
       <EarlierResults results={results} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { TextLink } from '@/components/controls/TextLink';
 import { Card } from '@/components/layout/Card';
 import { DecorativeImage } from '@/components/media/FillImage';
+import { MediaCard } from '@/components/media/MediaCard';
 import { Heading } from '@/components/text/Heading';
 import { HighlightContext, HighlightedText } from '@/components/text/HighlightedText';
 import { Overline } from '@/components/text/Overline';
@@ -14,7 +15,6 @@ import type { ColorToken } from '@/components/theme/colors';
 import { useLayout } from '@/components/theme/useLayout';
 import { getItemSides } from '@/features/item/itemSides';
 import { ItemContext, ItemStimulus } from '@/features/item/ItemStimulus';
-import { getPosterPath } from '@/lib/content/mediaPaths';
 import type { ScoredItem } from '@/lib/content/schema';
 
 import { getEvidenceExcerpts, type EvidenceExcerpt } from './evidenceExcerpts';
@@ -29,7 +29,7 @@ function Thumbnails({ item }: { item: ScoredItem }): ReactNode {
           className="flex-1 bg-surfaceRaised"
           style={{ aspectRatio: 1.9 / sides.length }}
         >
-          <DecorativeImage mediaPath={getPosterPath(mediaPath)} contentPosition={{ top: '30%' }} />
+          <DecorativeImage mediaPath={mediaPath} contentPosition={{ top: '30%' }} />
           {sides.length > 1 && (
             <View className="absolute bottom-2 left-2 rounded-sm bg-background px-2.5 py-0.5">
               <Text variant="counter">{label}</Text>
@@ -57,6 +57,34 @@ function Excerpt({ label, deliveryNote, text }: EvidenceExcerpt): ReactNode {
   );
 }
 
+/** A video stays playable, because its poster frame comes before the cue. */
+function ExcerptCard({ item }: { item: ScoredItem }): ReactNode {
+  const [{ mediaPath, description }] = getItemSides(item);
+  const excerpts = (
+    <View className="gap-2 px-4 py-3.5">
+      {getEvidenceExcerpts(item).map((excerpt, index) => (
+        <Excerpt key={index} {...excerpt} />
+      ))}
+    </View>
+  );
+  if (item.mediaType === 'video') {
+    return (
+      <MediaCard
+        mediaPath={mediaPath}
+        description={description}
+        isDescriptionExpanded
+        caption={excerpts}
+      />
+    );
+  }
+  return (
+    <Card>
+      {item.mediaType === 'photo' && <Thumbnails item={item} />}
+      {excerpts}
+    </Card>
+  );
+}
+
 /** Shows the sentences that carry the cue, and expands to the whole moment with its question. */
 export function EvidenceCard({ item, hue }: { item: ScoredItem; hue: ColorToken }): ReactNode {
   const { isLargeText } = useLayout();
@@ -81,14 +109,7 @@ export function EvidenceCard({ item, hue }: { item: ScoredItem; hue: ColorToken 
           <Heading>{item.prompt}</Heading>
         </View>
       ) : (
-        <Card>
-          {item.mediaType !== 'none' && <Thumbnails item={item} />}
-          <View className="gap-2 px-4 py-3.5">
-            {getEvidenceExcerpts(item).map((excerpt, index) => (
-              <Excerpt key={index} {...excerpt} />
-            ))}
-          </View>
-        </Card>
+        <ExcerptCard item={item} />
       )}
     </HighlightContext>
   );

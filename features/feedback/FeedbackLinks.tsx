@@ -42,7 +42,7 @@ export function FeedbackLinks({ item, hue }: { item: ScoredItem; hue: ColorToken
           detail="You can bring it back in Settings."
         />
       )}
-      {isSheetOpen && <DisagreementSheet itemId={item.id} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <DisagreementSheet item={item} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { Overline } from '@/components/text/Overline';
 import { Text } from '@/components/text/Text';
 import { useColors } from '@/components/theme/ThemeScope';
 import { useLayout } from '@/components/theme/useLayout';
+import { isSafetyItem } from '@/lib/content/safety';
 import type { ScoredItem } from '@/lib/content/schema';
 import type { SessionAnswer, Settings } from '@/lib/storage/records';
 
@@ -71,6 +72,13 @@ export function FeedbackPanel({ item, answer, header, settings }: FeedbackPanelP
           )}
         </View>
 
+        {isSafetyItem(item) && answer.credit < 1 && (
+          <Text font="medium">
+            This one is about staying safe. If it happens to you and you are unsure, ask someone you
+            trust.
+          </Text>
+        )}
+        {item.kind === 'pair' && <Text font="medium">{item.prompt}</Text>}
         <View className="rounded-md border border-border bg-background">
           {getOptionRows(item, answer, settings.calmFeedback).map((row, index) => (
             <Fragment key={row.label}>

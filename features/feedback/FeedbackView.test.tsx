@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { findThreeCreditItems, getOption } from '@/test/factories';
+import { isSafetyItem } from '@/lib/content/safety';
+import { findItems, findThreeCreditItems, getOption } from '@/test/factories';
 import { answerItem, pressControl, renderSession } from '@/test/renderApp';
 import { getProfile } from '@/test/testDevice';
 
@@ -43,6 +44,11 @@ test('underlines the evidence', async () => {
 test('introduces the 0.5 option after a best answer in Calm feedback', async () => {
   await showFeedback(1);
   expect(screen.getByText(getOption(item, 0.5).text)).toBeOnTheScreen();
+});
+
+test('adds safety advice to a missed safety item in Calm feedback', async () => {
+  await answerItem(await renderSession(findItems().filter(isSafetyItem)), 0);
+  expect(screen.getByText(/^This one is about staying safe/)).toBeOnTheScreen();
 });
 
 test('names the credit when XP is hidden', async () => {

@@ -11,6 +11,7 @@ import type { ColorToken } from '@/components/theme/colors';
 import { getOptionNoun } from '@/features/item/optionNoun';
 import type { Credit } from '@/lib/content/constants';
 import { findOption, getBestOption } from '@/lib/content/options';
+import { isSafetyItem } from '@/lib/content/safety';
 import type { ScoredItem } from '@/lib/content/schema';
 import type { SessionAnswer, Settings } from '@/lib/storage/records';
 
@@ -101,13 +102,15 @@ export function getOptionRows(
         text,
         note,
       },
-      bestRow,
+      // The text of a pair's option is only its letter.
+      { ...bestRow, note: item.kind === 'pair' ? bestOption.note : undefined },
     ];
   }
 
   const chosenRow = { ...bestRow, label: `You chose · ${bestLabel}`, note };
   const alternative = item.options.find((option) => option.credit === 0.5);
-  if (!isCalm || !alternative) return [chosenRow];
+  // Presenting an alternative to a warning sign would read as approval of it.
+  if (!isCalm || !alternative || isSafetyItem(item)) return [chosenRow];
   return [
     chosenRow,
     { ...NEUTRAL_INDICATOR, label: CALM_HEADING, text: alternative.text, note: alternative.note },

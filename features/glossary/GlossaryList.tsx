@@ -14,7 +14,7 @@ import { SKILLS, type Skill } from '@/lib/content/constants';
 import { createGlossarySearch } from '@/lib/content/glossarySearch';
 import type { GlossaryEntry } from '@/lib/content/schema';
 
-const searchGlossary = createGlossarySearch(bundledCatalog.glossaryEntries);
+const searchGlossary = createGlossarySearch(bundledCatalog);
 
 const SKILL_FILTERS = SKILLS.map((skill) => ({
   value: skill,

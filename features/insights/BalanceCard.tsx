@@ -20,7 +20,7 @@ const FINDINGS: Record<Tendency, { heading: string; advice: string }> = {
   },
   balanced: {
     heading: 'No clear tendency either way',
-    advice: 'So far, you do each about as often. Any gap is small enough to be luck.',
+    advice: 'So far, neither happens clearly more often than the other.',
   },
 };
 
@@ -69,15 +69,15 @@ export function BalanceCard({ balance }: { balance: Balance }): ReactNode {
     <Card className="gap-2 p-4">
       <Heading>{heading}</Heading>
       <Text color="textSecondary">
-        You read too much in on {falsePositives.errorCount} of {falsePositives.opportunityCount}{' '}
-        chances, and missed a signal on {falseNegatives.errorCount} of{' '}
-        {falseNegatives.opportunityCount}.
+        You saw a meaning that wasn’t there {falsePositives.errorCount} of{' '}
+        {falsePositives.opportunityCount} times, and missed a real one {falseNegatives.errorCount}{' '}
+        of {falseNegatives.opportunityCount} times.
       </Text>
       {!isLargeText && <BalanceMeter zScore={balance.zScore} />}
       <Text color="textSecondary">{advice}</Text>
       <Text variant="caption" color="textMuted">
-        In {nullSignalCount} moments nothing was going on. You recognised{' '}
-        {recognizedNullSignalCount} of them.
+        Each count covers only the moments that offered that kind of answer. In {nullSignalCount}{' '}
+        moments nothing was going on. You recognised {recognizedNullSignalCount} of them.
       </Text>
     </Card>
   );

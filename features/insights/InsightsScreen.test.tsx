@@ -12,12 +12,16 @@ const itemsWithBothErrorTypes = bundledCatalog.scoredItems.filter(
 );
 
 function createErrorSchedules(errorType, count) {
-  return itemsWithBothErrorTypes
-    .slice(0, count)
-    .map((item) => createSchedule(item, { firstOptionId: findError(item, errorType).id }));
+  return itemsWithBothErrorTypes.slice(0, count).map((item, index) =>
+    createSchedule(item, {
+      firstOptionId: findError(item, errorType).id,
+      firstAnswerDate: index < 40 ? '2027-01-01' : '2027-01-08',
+    }),
+  );
 }
 
 const falsePositiveSchedules = createErrorSchedules('falsePositive', 40);
+const twoWeekProfile = { reviewSchedules: createErrorSchedules('falsePositive', 50) };
 const renderInsights = (profile = {}, fontScale = 1) =>
   renderApp({
     url: '/insights',
@@ -40,7 +44,7 @@ test('uses only the latest 160 first answers', async () => {
   await renderInsights({
     reviewSchedules: [...falsePositiveSchedules, ...laterItems.map((item) => createSchedule(item))],
   });
-  expect(screen.getByText(/^You read too much in on 0 of/)).toBeOnTheScreen();
+  expect(screen.getByText(/^You saw a meaning that wasn’t there 0 of/)).toBeOnTheScreen();
 });
 
 test('says how many answers are missing and claims nothing', async () => {
@@ -68,11 +72,11 @@ test('leads from a cue to its glossary entry', async () => {
 });
 
 test('gives each chart a text equivalent for screen readers', async () => {
-  await renderInsights();
+  await renderInsights(twoWeekProfile);
   expect(screen.getAllByLabelText(/^Week of 28 Dec:/)).toHaveLength(2);
 });
 
 test('replaces each chart with text at 200%', async () => {
-  await renderInsights({}, 2);
+  await renderInsights(twoWeekProfile, 2);
   expect(screen.getAllByText(/^Week of 28 Dec:/)).toHaveLength(2);
 });

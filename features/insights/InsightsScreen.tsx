@@ -36,11 +36,14 @@ export function InsightsScreen(): ReactNode {
         <EmptyState
           icon={ChartSpline}
           title="Too early to say"
-          hint={`Answer ${formatCount(missingCount, 'more new moment')} and your pattern will show here. Reviews don’t count.`}
+          hint={`Answer ${formatCount(missingCount, 'more new moment')} and ${profile.settings.scoringOn ? 'your pattern' : 'the cues to revisit'} will show here. Reviews don’t count.`}
           action={{ label: 'Go to Today', onPress: () => router.dismissTo('/') }}
         />
       ) : (
         <CueSections answers={latestAnswers} showsFigures={showsFigures} />
+      )}
+      {!profile.settings.scoringOn && (
+        <Footnote text="Charts and counts are hidden while Scoring is off." />
       )}
       <Footnote text="This describes your practice in the app. It is not a diagnosis, and it stays on this phone." />
     </Screen>

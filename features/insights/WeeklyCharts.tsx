@@ -39,6 +39,11 @@ export function WeeklyCharts({ weeks }: { weeks: readonly WeekSummary[] }): Reac
       <Card className="gap-3 p-4">
         <Overline label="Week by week" />
         <LineChart points={balancePoints} hue="info" band={BALANCED_BAND} />
+        {balancePoints.length < 2 && (
+          <Text variant="caption" color="textMuted">
+            A chart appears here after another week of practice.
+          </Text>
+        )}
       </Card>
       <Card className="gap-3 p-4">
         <Overline label="Progress on new moments" />

@@ -10,7 +10,7 @@ import type { StepStatus } from '@/components/graphics/StepMarker';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { TopBar } from '@/components/layout/TopBar';
-import { Footnote } from '@/components/text/Footnote';
+import { InlineAlert } from '@/components/status/InlineAlert';
 import { useSessionLauncher } from '@/features/session/useSessionLauncher';
 import { BackButton } from '@/features/shell/BackButton';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
@@ -87,6 +87,13 @@ function PathOutline({ path }: { path: Path }): ReactNode {
           />
         }
       />
+      {!nextStep && (
+        <InlineAlert
+          icon={CircleCheck}
+          title="You finished this path"
+          detail="You can repeat any step."
+        />
+      )}
       <View>
         {path.steps.map((step, index) => (
           <PathStepRow
@@ -100,7 +107,6 @@ function PathOutline({ path }: { path: Path }): ReactNode {
           />
         ))}
       </View>
-      {!nextStep && <Footnote icon={CircleCheck} text="Path finished. You can repeat any step." />}
       {launchDialog}
     </Screen>
   );

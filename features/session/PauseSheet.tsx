@@ -6,12 +6,11 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { SettingSwitch } from '@/features/settings/SettingSwitch';
 import { navigateBack } from '@/features/shell/navigateBack';
-import { getUnansweredItemIds, isSessionExpired } from '@/lib/practice/sessions';
+import { formatDate } from '@/lib/format';
+import { getExpiryTime, getUnansweredItemIds, isSessionExpired } from '@/lib/practice/sessions';
 import { useServices } from '@/lib/services';
 import type { Session } from '@/lib/storage/records';
 
-const DESCRIPTION =
-  'Take as long as you need. This session waits on Today until 24 hours after you started it.';
 const EXPIRED_DESCRIPTION =
   'You started this session more than 24 hours ago, so it closes if you leave. Your answers are kept.';
 
@@ -22,6 +21,7 @@ interface PauseSheetProps {
 
 export function PauseSheet({ session, onClose }: PauseSheetProps): ReactNode {
   const isExpired = isSessionExpired(session, useServices().getCurrentTime());
+  const expiryLabel = formatDate(getExpiryTime(session).toISOString(), 'weekdayTime');
   const itemCount = session.itemIds.length;
   const answeredCount = itemCount - getUnansweredItemIds(session).length;
 
@@ -34,7 +34,11 @@ export function PauseSheet({ session, onClose }: PauseSheetProps): ReactNode {
     <BottomSheet
       overline={`${answeredCount} of ${itemCount} answered`}
       title="Paused"
-      description={isExpired ? EXPIRED_DESCRIPTION : DESCRIPTION}
+      description={
+        isExpired
+          ? EXPIRED_DESCRIPTION
+          : `You can resume from Today until ${expiryLabel}. Your answers are kept either way.`
+      }
       onClose={onClose}
     >
       <ListGroup>

@@ -8,7 +8,7 @@ import { Dialog } from '@/components/overlays/Dialog';
 import { useActions } from '@/stores/hooks';
 
 const MESSAGE =
-  'This deletes your answers, reviews, levels, streak, path progress, test results and saved rehearsals. It can’t be undone.\n\nYour purchase, settings and bookmarks stay.';
+  'This deletes your answers, reviews, levels, XP, streak, path progress, Eyes & Faces results and saved rehearsals. It can’t be undone.\n\nYour purchase, settings and bookmarks stay.';
 
 export function ResetButton(): ReactNode {
   const { resetProgress } = useActions();

@@ -33,13 +33,13 @@ const SWITCH_DETAILS = {
     icon: Target,
     hue: 'outLoudPractice',
     title: 'Scoring',
-    caption: 'Show credit and earn XP',
+    caption: 'Give each answer a score and XP',
   },
   showXpStreak: {
     icon: Flame,
     hue: 'warning',
     title: 'Show XP and streaks',
-    caption: 'Still counted when hidden',
+    caption: 'Hiding them doesn’t reset them',
   },
   hapticsOn: {
     icon: Vibrate,

@@ -20,11 +20,11 @@ export function DailyCountRow(): ReactNode {
     <ListItem
       icon={ListChecks}
       hue="primaryText"
-      title="Daily items"
+      title="Daily moments"
       caption={`From ${MIN_DAILY_COUNT} to ${MAX_DAILY_COUNT}`}
       trailing={
         <Stepper
-          unitLabel="daily items"
+          unitLabel="daily moments"
           value={dailyCount}
           minValue={MIN_DAILY_COUNT}
           maxValue={MAX_DAILY_COUNT}

@@ -9,8 +9,8 @@ import { getProfile } from '@/test/testDevice';
 const renderSettings = (profile = {}) => renderApp({ url: '/settings', profile });
 
 test.each([
-  [6, 'Fewer daily items'],
-  [14, 'More daily items'],
+  [6, 'Fewer daily moments'],
+  [14, 'More daily moments'],
 ])('from %i, one press of %p reaches the limit', async (dailyCount, name) => {
   await renderSettings({ settings: { dailyCount } });
   await pressControl(name);

@@ -33,7 +33,7 @@ test('shows a write error until a retry succeeds', async () => {
   const setItem = jest
     .spyOn(device.keyValueStorage, 'setItem')
     .mockRejectedValue(new Error('disk full'));
-  await pressControl('More daily items');
+  await pressControl('More daily moments');
   expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
   setItem.mockRestore();
   await pressControl('Retry');

@@ -5,13 +5,19 @@ import { useStore } from 'zustand';
 
 import { ScreenNoticeContext } from '@/components/layout/Screen';
 import { FONT_SOURCES } from '@/components/theme/fonts';
+import { UnlockNotice } from '@/features/unlock/UnlockNotice';
 import { useStores } from '@/stores/hooks';
 
 import { RootStack } from './RootStack';
 import { StorageNotice } from './StorageNotice';
 import { SystemAppearance } from './SystemAppearance';
 
-const STORAGE_NOTICE = <StorageNotice />;
+const NOTICES = (
+  <>
+    <StorageNotice />
+    <UnlockNotice />
+  </>
+);
 
 export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
@@ -24,7 +30,7 @@ export function RootLayout(): ReactNode {
 
   if (!isReady) return null;
   return (
-    <ScreenNoticeContext value={STORAGE_NOTICE}>
+    <ScreenNoticeContext value={NOTICES}>
       <SystemAppearance />
       <RootStack />
     </ScreenNoticeContext>

@@ -22,7 +22,7 @@ export function CompletionCard(): ReactNode {
     >
       <Heading className="text-center">That’s the session done</Heading>
       <Text color="textSecondary" className="text-center">
-        Some of these will come back for another look.
+        What you saw will come back later as a review.
       </Text>
     </HeroCard>
   );

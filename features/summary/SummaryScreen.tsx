@@ -52,13 +52,23 @@ export function SummaryScreen({ session, runThrottledAction }: SummaryScreenProp
     return item ? { ...answer, item } : [];
   });
   const totalCredit = sumValues(results.map(({ credit }) => credit));
-  const exit = getExitAction(session.source);
+  const { source } = session;
+  const exit = getExitAction(source);
+  const footer = (
+    <>
+      <Button label={exit.label} onPress={() => runThrottledAction(exit.navigate)} />
+      {source.type === 'skill' && (
+        <Button
+          variant="text"
+          label="More of this skill"
+          onPress={() => runThrottledAction(() => router.dismissTo(`/skill/${source.skill}`))}
+        />
+      )}
+    </>
+  );
 
   return (
-    <Screen
-      glowHue="practiceGlow"
-      footer={<Button label={exit.label} onPress={() => runThrottledAction(exit.navigate)} />}
-    >
+    <Screen glowHue="practiceGlow" footer={footer}>
       <ScreenHeader
         autoFocus
         overline="Session complete"
@@ -95,7 +105,11 @@ export function SummaryScreen({ session, runThrottledAction }: SummaryScreenProp
               icon={SKILL_DETAILS[item.skill].icon}
               hue={item.skill}
               title={item.title}
-              caption={getFeedbackHeader(item, credit, settings).heading}
+              caption={
+                settings.scoringOn
+                  ? getFeedbackHeader(item, credit, settings).heading
+                  : bundledCatalog.findGlossaryEntry(item.cueId)?.term
+              }
               onPress={() => router.navigate(`/session/${session.id}/${item.id}`)}
             />
           ))}

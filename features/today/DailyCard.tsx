@@ -1,109 +1,19 @@
-import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
-import { EmblemArt } from '@/components/graphics/EmblemArt';
 import { PhraseArt } from '@/components/graphics/PhraseArt';
-import { WaveBands } from '@/components/graphics/WaveBands';
-import { Columns } from '@/components/layout/Columns';
-import { HeroCard } from '@/components/layout/HeroCard';
-import { LabelledProgressBar } from '@/components/status/ProgressBar';
-import { Heading } from '@/components/text/Heading';
 import { Text } from '@/components/text/Text';
 import { useSessionLauncher } from '@/features/session/useSessionLauncher';
 import { formatCount } from '@/lib/format';
 import type { DailyStatus } from '@/lib/practice/dailyStatus';
-import { getUnansweredItemIds } from '@/lib/practice/sessions';
-import type { Session } from '@/lib/storage/records';
 
+import { CaughtUpCard } from './CaughtUpCard';
 import { HeroPicture } from './HeroPicture';
+import { PausedCard } from './PausedCard';
+import { SessionCard } from './SessionCard';
 
 const MINUTES_PER_ITEM = 0.5;
-
-interface SessionCardProps {
-  art: ReactNode;
-  overline: string;
-  title: string;
-  buttonLabel: string;
-  onPress: () => void;
-  children: ReactNode;
-}
-
-function SessionCard({
-  art,
-  overline,
-  title,
-  buttonLabel,
-  onPress,
-  children,
-}: SessionCardProps): ReactNode {
-  return (
-    <HeroCard art={art}>
-      <Text variant="overline" color="primaryText">
-        {overline}
-      </Text>
-      <Heading variant="display">{title}</Heading>
-      <View className="pb-2">{children}</View>
-      <Button variant="inverse" icon={Play} isIconFilled label={buttonLabel} onPress={onPress} />
-    </HeroCard>
-  );
-}
-
-function PausedCard({ session }: { session: Session }): ReactNode {
-  const itemCount = session.itemIds.length;
-  const remainingCount = getUnansweredItemIds(session).length;
-  const answeredCount = itemCount - remainingCount;
-  return (
-    <SessionCard
-      art={<HeroPicture />}
-      overline="Paused session"
-      title={remainingCount > 0 ? `${remainingCount} to go` : 'Ready to finish'}
-      buttonLabel="Resume"
-      onPress={() => router.navigate(`/session/${session.id}`)}
-    >
-      <LabelledProgressBar
-        value={answeredCount}
-        maxValue={itemCount}
-        label={`${answeredCount} of ${itemCount} done`}
-        labelColor="textSecondary"
-      />
-    </SessionCard>
-  );
-}
-
-function CaughtUpCard(): ReactNode {
-  return (
-    <HeroCard
-      art={
-        <EmblemArt icon={Check} hue="primary">
-          <WaveBands
-            hue="primaryText"
-            shape="ribbon"
-            className="absolute inset-x-0 bottom-3 h-16"
-          />
-        </EmblemArt>
-      }
-    >
-      <Text variant="overline" color="primaryText" className="text-center">
-        Today’s session is done
-      </Text>
-      <Heading variant="title" className="pb-3 pt-1 text-center">
-        All caught up —{'\n'}try a skill or a path
-      </Heading>
-      <Columns>
-        <Button variant="inverse" label="Skills" onPress={() => router.navigate('/skills')} />
-        <Button
-          variant="secondary"
-          label="Paths"
-          onPress={() => router.navigate('/library?section=paths')}
-        />
-      </Columns>
-    </HeroCard>
-  );
-}
 
 function describeSession({
   itemCount,
@@ -121,7 +31,22 @@ function describeSession({
 
 export function DailyCard({ status }: { status: DailyStatus }): ReactNode {
   const { launchSession, launchDialog } = useSessionLauncher();
-  if (status.type === 'paused') return <PausedCard session={status.session} />;
+  const launchDailySession = (): void => launchSession({ type: 'daily' });
+  if (status.type === 'paused') {
+    return (
+      <>
+        <PausedCard session={status.session} />
+        {status.session.source.type !== 'daily' && (
+          <Button
+            variant="text"
+            label="Start a daily session instead"
+            onPress={launchDailySession}
+          />
+        )}
+        {launchDialog}
+      </>
+    );
+  }
   if (status.type === 'caughtUp') return <CaughtUpCard />;
 
   const isFirst = status.type === 'first';
@@ -137,7 +62,7 @@ export function DailyCard({ status }: { status: DailyStatus }): ReactNode {
         overline={isFirst ? 'Your first session' : 'Daily session'}
         title={formatCount(status.itemCount, 'moment')}
         buttonLabel="Start"
-        onPress={() => launchSession({ type: 'daily' })}
+        onPress={launchDailySession}
       >
         <Text color="textSecondary">
           {isFirst ? 'See it, pick a reading, learn why.' : describeSession(status)}

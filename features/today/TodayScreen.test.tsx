@@ -72,6 +72,14 @@ test.each(['2 to review', '1 day streak'])('shows %p on the day after a session'
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
+test('offers the daily session beside a paused skill session', async () => {
+  const source = { type: 'skill', skill: 'tone', level: 1 } as const;
+  await renderApp({ profile: { sessions: [createSession(findThreeCreditItems(2), { source })] } });
+  await pressControl('Start a daily session instead');
+  await pressControl('Start new');
+  expect(screen.getByText('1 of 8')).toBeOnTheScreen();
+});
+
 test('hides XP and the streak when the setting is off', async () => {
   await renderApp({
     profile: { reviewSchedules: schedulesDueTomorrow, settings: { showXpStreak: false } },

@@ -57,7 +57,7 @@ export function TodayScreen(): ReactNode {
       )}
       <PathInProgress />
       <FreeFeatures />
-      {isFirstDay && <Footnote icon={TimerOff} text="Nothing is timed. Pause whenever you like." />}
+      {isFirstDay && <Footnote icon={TimerOff} text="Nothing is timed. You can pause a session." />}
     </Screen>
   );
 }

@@ -45,6 +45,12 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('confirms a purchase on the screen that it returns to', async () => {
+  await openUnlockFromSkill();
+  await pressControl(/^Buy/);
+  expect(screen.getByText('Everything is unlocked')).toBeOnTheScreen();
+});
+
 test('disables both buttons during a slow call', async () => {
   const { device } = await openUnlockFromSkill();
   device.billing.updateScript({ delayMilliseconds: 5000 });

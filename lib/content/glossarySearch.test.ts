@@ -1,7 +1,7 @@
 import { bundledCatalog } from './bundledCatalog';
 import { createGlossarySearch } from './glossarySearch';
 
-const searchGlossary = createGlossarySearch(bundledCatalog.glossaryEntries);
+const searchGlossary = createGlossarySearch(bundledCatalog);
 const findIds = (query, skill = null) => searchGlossary(query, skill).map(({ id }) => id);
 
 test.each([
@@ -17,6 +17,13 @@ test.each([
   expect(findIds(query)).toContain('soft-no');
 });
 
+test('finds a cue by words that only one of its items uses', () => {
+  const [entry] = bundledCatalog.glossaryEntries;
+  const item = { mediaType: 'none', evidenceSubstrings: ['I’ll keep it in mind'] };
+  const search = createGlossarySearch({ glossaryEntries: [entry], getItemsForCue: () => [item] });
+  expect(search("I'll keep it", null)).toEqual([entry]);
+});
+
 test('a blank query returns every entry', () => {
   expect(findIds('   ')).toHaveLength(bundledCatalog.glossaryEntries.length);
 });
@@ -30,6 +37,8 @@ test('a skill filter removes matches of other skills', () => {
 });
 
 describe('on a small glossary', () => {
+  const createSearch = (glossaryEntries) =>
+    createGlossarySearch({ glossaryEntries, getItemsForCue: () => [] });
   const [baseEntry] = bundledCatalog.glossaryEntries;
   const createEntry = (term, examplePhrase) => ({
     ...baseEntry,
@@ -39,7 +48,7 @@ describe('on a small glossary', () => {
     meanings: [],
     searchTerms: [],
   });
-  const searchEntries = createGlossarySearch([
+  const searchEntries = createSearch([
     createEntry('Delay', 'A long pause 😅'),
     createEntry('Pause', 'Silence'),
   ]);
@@ -50,7 +59,7 @@ describe('on a small glossary', () => {
   });
 
   test('ranks a whole word above a prefix', () => {
-    const search = createGlossarySearch([createEntry('Keen', 'Yes'), createEntry('Short', 'K.')]);
+    const search = createSearch([createEntry('Keen', 'Yes'), createEntry('Short', 'K.')]);
     expect(search('k', null).map(({ term }) => term)).toEqual(['Short', 'Keen']);
   });
 

@@ -1,5 +1,6 @@
+import type { Catalog } from './catalog';
 import type { Skill } from './constants';
-import type { GlossaryEntry } from './schema';
+import type { GlossaryEntry, ScoredItem } from './schema';
 
 export type GlossarySearch = (query: string, skill: Skill | null) => GlossaryEntry[];
 
@@ -8,6 +9,7 @@ interface IndexedEntry {
   termText: string;
   phraseText: string;
   fullText: string;
+  evidenceText: string;
 }
 
 /**
@@ -25,11 +27,19 @@ function normalizeText(text: string): string {
   return ` ${words} `;
 }
 
-function indexEntry(entry: GlossaryEntry): IndexedEntry {
+/** The corpus is large, so it gets only native string operations and not `normalizeText`. */
+function getEvidenceText(items: readonly ScoredItem[]): string {
+  const textItems = items.filter((item) => item.mediaType === 'none');
+  const evidenceTexts = textItems.map((item) => item.evidenceSubstrings.join(' | '));
+  return ` ${evidenceTexts.join(' | ')}`.toLowerCase().replaceAll('’', '');
+}
+
+function indexEntry(entry: GlossaryEntry, items: readonly ScoredItem[]): IndexedEntry {
   const termText = normalizeText(entry.term);
   const phraseText = normalizeText([...entry.examplePhrases, ...entry.searchTerms].join(' '));
-  const meaningText = normalizeText([entry.summary, ...entry.meanings].join(' '));
-  return { entry, termText, phraseText, fullText: termText + phraseText + meaningText };
+  const meaningText = normalizeText([entry.skill, entry.summary, ...entry.meanings].join(' '));
+  const fullText = termText + phraseText + meaningText;
+  return { entry, termText, phraseText, fullText, evidenceText: getEvidenceText(items) };
 }
 
 /** Emoji are searched for on their own, and ignored when the query also has words. */
@@ -39,16 +49,26 @@ function getQueryWords(query: string): string[] {
   return words.length > 0 ? words : tokens;
 }
 
-/** Results contain every query word. Whole words rank above prefixes, and terms above phrases. */
-export function createGlossarySearch(entries: readonly GlossaryEntry[]): GlossarySearch {
-  const indexedEntries = entries
-    .map(indexEntry)
+/**
+ * An entry matches when it contains every query word, or when a query of several words occurs in
+ * the evidence of one of its items. Whole words rank above prefixes, and terms above phrases.
+ */
+export function createGlossarySearch(
+  catalog: Pick<Catalog, 'glossaryEntries' | 'getItemsForCue'>,
+): GlossarySearch {
+  const indexedEntries = catalog.glossaryEntries
+    .map((entry) => indexEntry(entry, catalog.getItemsForCue(entry.id)))
     .sort((first, second) => (first.termText < second.termText ? -1 : 1));
 
   return (query, skill) => {
     const queryWords = getQueryWords(query);
     const queryText = queryWords.join('');
     const wholeWordText = `${queryText} `;
+
+    function matchesQuery({ fullText, evidenceText }: IndexedEntry): boolean {
+      if (queryWords.every((word) => fullText.includes(word))) return true;
+      return queryWords.length > 1 && evidenceText.includes(queryText);
+    }
 
     function getRank({ termText, phraseText }: IndexedEntry): number {
       if (termText.includes(wholeWordText)) return 0;
@@ -58,7 +78,7 @@ export function createGlossarySearch(entries: readonly GlossaryEntry[]): Glossar
 
     return indexedEntries
       .filter(({ entry }) => skill === null || entry.skill === skill)
-      .filter(({ fullText }) => queryWords.every((word) => fullText.includes(word)))
+      .filter(matchesQuery)
       .sort((first, second) => getRank(first) - getRank(second))
       .map(({ entry }) => entry);
   };

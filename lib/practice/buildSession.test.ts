@@ -11,6 +11,7 @@ import {
 
 import { bundledCatalog } from '../content/bundledCatalog';
 import { SKILLS } from '../content/constants';
+import { isSafetyItem } from '../content/safety';
 import { createSeededRandom } from '../random';
 import { buildSession } from './buildSession';
 import type { SessionSource } from '../storage/records';
@@ -62,7 +63,6 @@ describe('reviews', () => {
   });
 
   test('include at most one safety item', () => {
-    const isSafetyItem = ({ tags }) => tags.includes('safety');
     const reviewSchedules = findItems()
       .filter(isSafetyItem)
       .map((item) => createSchedule(item));
@@ -107,8 +107,7 @@ describe('fill', () => {
     const source = { type: 'skill', skill: 'pressure', level: 1 } as const;
     const safetyCounts = Array.from(
       { length: 50 },
-      (_, seed) =>
-        buildPlan({}, source, seed).items.filter(({ tags }) => tags.includes('safety')).length,
+      (_, seed) => buildPlan({}, source, seed).items.filter(isSafetyItem).length,
     );
     expect(Math.max(...safetyCounts)).toBe(1);
   });

@@ -73,6 +73,8 @@ function pickNextItem(
     schedules,
   );
   if (isNullSignalNeeded) candidates = preferItems(candidates, isNullSignal);
+  const selectedCueIds = selectedItems.map((item) => item.cueId);
+  candidates = preferItems(candidates, (item) => !selectedCueIds.includes(item.cueId));
   return pickRandomValue(candidates, random);
 }
 

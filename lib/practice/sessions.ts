@@ -1,4 +1,4 @@
-import { differenceInHours } from 'date-fns/differenceInHours';
+import { addHours } from 'date-fns/addHours';
 
 import type { ItemPredicate } from './access';
 import type { Catalog } from '../content/catalog';
@@ -67,8 +67,12 @@ export function advanceSession(session: Session): Session {
   return isAnswered && !isLastItem ? { ...session, index: session.index + 1 } : session;
 }
 
+export function getExpiryTime(session: Session): Date {
+  return addHours(session.startedAt, SESSION_TIMEOUT_HOURS);
+}
+
 export function isSessionExpired(session: Session, now: Date): boolean {
-  return differenceInHours(now, session.startedAt) >= SESSION_TIMEOUT_HOURS;
+  return now >= getExpiryTime(session);
 }
 
 /** Only a paused session expires, so a session never closes mid-question. */

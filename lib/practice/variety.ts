@@ -1,11 +1,8 @@
 import type { ItemPredicate } from './access';
+import { isSafetyItem } from '../content/safety';
 import type { ScoredItem } from '../content/schema';
 
 type PredicateFactory = (selectedItems: readonly ScoredItem[]) => ItemPredicate;
-
-function isSafetyItem(item: ScoredItem): boolean {
-  return item.tags.includes('safety');
-}
 
 /** Rejects an item whose variant group is already in `selectedItems`. */
 export function createNewVariantPredicate(selectedItems: readonly ScoredItem[]): ItemPredicate {

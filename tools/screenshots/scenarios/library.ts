@@ -28,7 +28,6 @@ export const LIBRARY_SCENARIOS: Scenario[] = [
     name: 'path-finished',
     url: `/path/${finishedPath?.id}`,
     profile: 'month',
-    steps: [scrollToEnd],
   },
   { name: 'path-lesson', url: LESSON_URL, profile: 'month' },
   { name: 'path-lesson-locked', url: LESSON_URL, profile: 'firstDay' },

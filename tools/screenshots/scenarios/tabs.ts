@@ -129,7 +129,7 @@ export const TAB_SCENARIOS: Scenario[] = [
     preparePage: runBeforeLoad(
       'Storage.prototype.setItem = () => { throw new Error("Injected write error"); }',
     ),
-    steps: [pressControl('More daily items')],
+    steps: [pressControl('More daily moments')],
   },
   {
     name: 'error-read-only',

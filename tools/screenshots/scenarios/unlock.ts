@@ -17,6 +17,7 @@ export const UNLOCK_SCENARIOS: Scenario[] = [
   showUnlock('loading-price', 'delay=60000'),
   showUnlock('no-price', 'price=none'),
   showUnlock('buying', 'delay=4000', pressBuy),
+  showUnlock('purchased', '', pressBuy),
   showUnlock('pending', 'buy=pending', pressBuy),
   showUnlock('cancelled', 'buy=cancelled', pressBuy),
   showUnlock('failed', 'buy=failed', pressBuy),
