@@ -87,8 +87,8 @@ function ExcerptCard({ item }: { item: ScoredItem }): ReactNode {
 
 /** Shows the sentences that carry the cue, and expands to the whole moment with its question. */
 export function EvidenceCard({ item, hue }: { item: ScoredItem; hue: ColorToken }): ReactNode {
-  const { isLargeText } = useLayout();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { isLargeText, isWide } = useLayout();
+  const [isExpanded, setIsExpanded] = useState(isWide && item.mediaType === 'none');
   const toggleLabel = isExpanded ? 'Show less' : 'Show all';
   return (
     <HighlightContext value={{ substrings: item.evidenceSubstrings, hue }}>

@@ -1,6 +1,7 @@
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import type { Credit } from '@/lib/content/constants';
 import { getBestOption } from '@/lib/content/options';
+import { isSafetyItem } from '@/lib/content/safety';
 import type { ScoredItem } from '@/lib/content/schema';
 import { toLocalDate } from '@/lib/dates';
 import type { Session } from '@/lib/storage/records';
@@ -125,12 +126,19 @@ export const SESSION_SCENARIOS: Scenario[] = [
   showFeedback('scoring-off', chatItems, 0.5, { settings: { ...CALM_OFF, scoringOn: false } }),
   showFeedback('pair', pairItems, 0),
   showFeedback('picture', photoItems, 1, { settings: CALM_OFF }),
+  showFeedback('video', videoItems, 0),
+  showFeedback('whole-moment', chatItems, 1, { steps: [pressControl(/^Show all/)] }),
+  showFeedback('safety', findItems(textFields).filter(isSafetyItem), 0),
   showFeedback('picture-pair', photoPairItems, 0),
   showFeedback('disagree', spokenItems, 0, { steps: [openDisagreementSheet] }),
   showFeedback('excluded', spokenItems, 0, {
     steps: [openDisagreementSheet, pressControl('Don’t show this again'), scrollToEnd],
   }),
   showSession('summary', FINISHED_SESSION),
+  showSession('summary-skill', {
+    ...FINISHED_SESSION,
+    source: { type: 'skill', skill: 'subtext', level: 1 },
+  }),
   showSession('summary-level-up', {
     ...FINISHED_SESSION,
     levelUps: [{ skill: 'subtext', level: 3 }],

@@ -50,6 +50,14 @@ export const TAB_SCENARIOS: Scenario[] = [
     profile: 'month',
     settings: { showXpStreak: false, teenMode: true },
   },
+  {
+    name: 'today-paused-skill',
+    url: '/',
+    profile: 'month',
+    records: {
+      sessions: [{ ...PAUSED_SESSION, source: { type: 'skill', skill: 'tone', level: 1 } }],
+    },
+  },
   { name: 'today-five-years', url: '/', profile: 'fiveYears' },
   { name: 'skills', url: '/skills', profile: 'month' },
   { name: 'skill-free', url: '/skill/tone', profile: 'firstDay' },
