@@ -27,7 +27,7 @@ export function createProfile(overrides: ProfileOverrides = {}): Profile {
 }
 
 export function createProgress(overrides: Partial<SkillProgress> = {}): SkillProgress {
-  return { skill: 'tone', level: 1, xp: 0, recentCredits: [], ...overrides };
+  return { skill: 'tone', level: 1, xp: 0, levelUpDates: [], recentCredits: [], ...overrides };
 }
 
 export function repeatCredit(credit: Credit, count = 20): Credit[] {

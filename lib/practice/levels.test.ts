@@ -30,6 +30,10 @@ describe('applyLevelUp', () => {
     ['the window has 19 credits', { recentCredits: repeatCredit(1, 19) }],
     ['the last level-up was today', { lastLevelUpDate: TODAY }],
     ['the last level-up is dated tomorrow', { lastLevelUpDate: '2027-01-09' }],
+    [
+      'the clock returns to the date of a level-up',
+      { lastLevelUpDate: '2025-12-04', levelUpDates: [TODAY] },
+    ],
     ['the level is 6', { level: 6 as const }],
   ])('changes nothing when %s', (_, overrides) => {
     const progress = createProgress({ recentCredits: repeatCredit(1), ...overrides });

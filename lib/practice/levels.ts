@@ -19,6 +19,7 @@ export function getSkillProgress(records: readonly SkillProgress[], skill: Skill
       skill,
       level: 1,
       xp: 0,
+      levelUpDates: [],
       recentCredits: [],
     }
   );
@@ -55,9 +56,16 @@ export function applyLevelUp(
 ): SkillProgress {
   if (!qualifiesForLevelUp(progress)) return progress;
   if (progress.lastLevelUpDate && today <= progress.lastLevelUpDate) return progress;
+  if (progress.levelUpDates.includes(today)) return progress;
   const level = (progress.level + 1) as Level;
   if (!canAccessContent({ kind: 'level', level }, entitlement)) return progress;
-  return { ...progress, level, lastLevelUpDate: today, recentCredits: [] };
+  return {
+    ...progress,
+    level,
+    lastLevelUpDate: today,
+    levelUpDates: [...progress.levelUpDates, today],
+    recentCredits: [],
+  };
 }
 
 function getRecountDate(lastCountedDate: LocalDate | undefined, today: LocalDate): LocalDate {

@@ -70,6 +70,8 @@ export const skillProgressSchema = z.object({
   level: levelSchema,
   xp: countSchema,
   lastLevelUpDate: localDateSchema.optional(),
+  /** Unlike `lastLevelUpDate`, never clamped, so a clock that returns to a date cannot reuse it. */
+  levelUpDates: z.array(localDateSchema),
   recentCredits: z.array(creditSchema),
 });
 

@@ -13,6 +13,7 @@ const QUALIFIED_PROGRESS: SkillProgress = {
   skill: 'tone',
   level: 1,
   xp: 200,
+  levelUpDates: [],
   recentCredits: Array(20).fill(1),
 };
 
