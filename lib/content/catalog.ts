@@ -13,7 +13,7 @@ export interface Catalog extends ContentBank {
   getItemsForLevel: (skill: Skill, level: Level) => readonly ScoredItem[];
 }
 
-function createLookup<T extends { id: string }>(
+export function createLookup<T extends { id: string }>(
   values: readonly T[],
 ): (id: string) => T | undefined {
   const valuesById = new Map(values.map((value) => [value.id, value]));

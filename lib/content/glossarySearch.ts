@@ -79,7 +79,8 @@ export function createGlossarySearch(
     return indexedEntries
       .filter(({ entry }) => skill === null || entry.skill === skill)
       .filter(matchesQuery)
-      .sort((first, second) => getRank(first) - getRank(second))
+      .map((indexedEntry) => ({ entry: indexedEntry.entry, rank: getRank(indexedEntry) }))
+      .sort((first, second) => first.rank - second.rank)
       .map(({ entry }) => entry);
   };
 }

@@ -8,6 +8,8 @@ import type { PracticeRecords } from '../storage/records';
 export const ANSWER_WINDOW_SIZE = 160;
 /** Below this count, no pattern is reported. */
 export const MIN_ANSWER_COUNT = 40;
+/** Six weeks of the largest daily sessions, and one window before them. */
+const MAX_HISTORY_SIZE = 800;
 
 export interface FirstAnswer {
   item: ScoredItem;
@@ -15,14 +17,15 @@ export interface FirstAnswer {
   date: LocalDate;
 }
 
-/** Returns the first answer to each item, oldest first, without excluded or removed items. */
+/** Returns the latest first answers to items, oldest first, without excluded or removed items. */
 export function getFirstAnswers(
   records: Pick<PracticeRecords, 'reviewSchedules' | 'excludedItemIds'>,
   catalog: Catalog,
 ): FirstAnswer[] {
   const excludedItemIds = new Set(records.excludedItemIds);
+  const latestSchedules = records.reviewSchedules.slice(-MAX_HISTORY_SIZE);
   const answers: FirstAnswer[] = [];
-  for (const { itemId, firstOptionId, firstAnswerDate } of records.reviewSchedules) {
+  for (const { itemId, firstOptionId, firstAnswerDate } of latestSchedules) {
     const item = catalog.findScoredItem(itemId);
     if (!item || excludedItemIds.has(itemId)) continue;
     const option = findOption(item, firstOptionId);

@@ -1,13 +1,12 @@
-import { groupByKey } from '../arrays';
 import { canAccessContent, createEligibilityPredicate } from './access';
-import { fillSession, type SkillPool } from './fillSession';
+import { fillSession, type FillOptions, type SkillPool } from './fillSession';
 import { getMeanCredit, getPracticeLevel, getSkillProgress } from './levels';
 import { getStepItems } from './paths';
 import { indexSchedules } from './schedule';
-import { selectReviews } from './selectReviews';
+import { selectReviews, type ReviewItemLookup } from './selectReviews';
 import { createNewVariantPredicate, takeAcceptedItems } from './variety';
-import type { Catalog } from '../content/catalog';
-import type { Level, Skill } from '../content/constants';
+import { createLookup, type Catalog } from '../content/catalog';
+import { LEVELS, SKILLS, type Level, type Skill } from '../content/constants';
 import type { ScoredItem } from '../content/schema';
 import type { LocalDate } from '../dates';
 import { shuffleArray, type RandomSource } from '../random';
@@ -29,40 +28,66 @@ export interface SessionPlan {
   reviewCount: number;
 }
 
+interface SessionPools extends Pick<
+  FillOptions,
+  'skillPools' | 'reservesNullSignals' | 'schedules'
+> {
+  findReviewItem: ReviewItemLookup;
+}
+
 function buildWithReviews(
-  reviewPool: readonly ScoredItem[],
-  fillOptions: { skillPools: SkillPool[]; reservesNullSignals: boolean },
+  { findReviewItem, ...fillOptions }: SessionPools,
   { profile, today, random }: BuildContext,
 ): SessionPlan {
   const itemCount = profile.settings.dailyCount;
-  const schedules = indexSchedules(profile.reviewSchedules);
-  const reviews = selectReviews(reviewPool, schedules, today, Math.floor(itemCount / 2));
-  const items = fillSession({ ...fillOptions, reviews, itemCount, schedules, random });
+  const reviewLimit = Math.floor(itemCount / 2);
+  const reviews = selectReviews(profile.reviewSchedules, findReviewItem, today, reviewLimit);
+  const items = fillSession({ ...fillOptions, reviews, itemCount, random });
   // Null signals are selected last, so the selection order would reveal them.
   return { items: shuffleArray(items, random), reviewCount: reviews.length };
 }
 
 function buildDailySession(context: BuildContext): SessionPlan {
   const { catalog, profile } = context;
-  const pool = catalog.scoredItems.filter(createEligibilityPredicate(profile));
-  const skillPools = [...groupByKey(pool, (item) => item.skill)].map(([skill, items]) => {
+  const isEligible = createEligibilityPredicate(profile);
+  const schedules = indexSchedules(profile.reviewSchedules);
+
+  function findReviewItem(itemId: string): ScoredItem | undefined {
+    const item = catalog.findScoredItem(itemId);
+    return item && isEligible(item) ? item : undefined;
+  }
+
+  function createSkillPool(skill: Skill): SkillPool {
     const progress = getSkillProgress(profile.skillProgress, skill);
     const level = getPracticeLevel(progress, profile.entitlement);
-    const weight = 1 - getMeanCredit(progress) + MIN_SKILL_WEIGHT;
-    return { items: items.filter((item) => item.level <= level), level, weight };
-  });
-  return buildWithReviews(pool, { skillPools, reservesNullSignals: false }, context);
+    const unseenLowerItems = LEVELS.filter((lowerLevel) => lowerLevel < level).flatMap(
+      (lowerLevel) =>
+        catalog.getItemsForLevel(skill, lowerLevel).filter((item) => !schedules.has(item.id)),
+    );
+    const items = catalog
+      .getItemsForLevel(skill, level)
+      .concat(unseenLowerItems)
+      .filter(isEligible);
+    return { items, level, weight: 1 - getMeanCredit(progress) + MIN_SKILL_WEIGHT };
+  }
+
+  const skillPools = SKILLS.map(createSkillPool);
+  return buildWithReviews(
+    { findReviewItem, skillPools, schedules, reservesNullSignals: false },
+    context,
+  );
 }
 
 function buildSkillSession(skill: Skill, level: Level, context: BuildContext): SessionPlan {
   const { catalog, profile } = context;
   const items = catalog.getItemsForLevel(skill, level).filter(createEligibilityPredicate(profile));
-  const skillPools = [{ items, level, weight: 1 }];
-  return buildWithReviews(
-    items,
-    { skillPools, reservesNullSignals: skill === 'bodyCues' },
-    context,
-  );
+  const pools = {
+    findReviewItem: createLookup(items),
+    skillPools: [{ items, level, weight: 1 }],
+    schedules: indexSchedules(profile.reviewSchedules),
+    reservesNullSignals: skill === 'bodyCues',
+  };
+  return buildWithReviews(pools, context);
 }
 
 /** Takes the least recently seen items, lowest level first, from every unlocked level. */

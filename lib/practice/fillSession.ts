@@ -14,7 +14,7 @@ export interface SkillPool {
   weight: number;
 }
 
-interface FillOptions {
+export interface FillOptions {
   reviews: readonly ScoredItem[];
   skillPools: readonly SkillPool[];
   itemCount: number;

@@ -1,37 +1,38 @@
 import { groupByKey } from '../arrays';
-import type { SchedulesByItemId } from './schedule';
 import { createVarietyPredicate, takeAcceptedItems } from './variety';
 import { CREDITS } from '../content/constants';
 import type { ScoredItem } from '../content/schema';
 import type { LocalDate } from '../dates';
 import type { ReviewSchedule } from '../storage/records';
 
-interface Review {
-  item: ScoredItem;
-  schedule: ReviewSchedule;
-}
+/** Returns undefined for an item that the session cannot contain. */
+export type ReviewItemLookup = (itemId: string) => ScoredItem | undefined;
 
-/** Sorts the distinct dates, not the reviews, so the cost is linear in the size of the backlog. */
-function sortByDueDate(reviews: readonly Review[]): Review[] {
-  const reviewsByDate = groupByKey(reviews, ({ schedule }) => schedule.dueDate);
-  return [...reviewsByDate.keys()].sort().flatMap((date) => reviewsByDate.get(date) ?? []);
+/** Lazy, because a session takes only the first few items of a large backlog. */
+function* iterateByPriority(
+  dueSchedules: readonly ReviewSchedule[],
+  findItem: ReviewItemLookup,
+): Generator<ScoredItem> {
+  for (const credit of CREDITS) {
+    const schedules = dueSchedules.filter(({ lastCredit }) => lastCredit === credit);
+    const schedulesByDate = groupByKey(schedules, ({ dueDate }) => dueDate);
+    for (const dueDate of [...schedulesByDate.keys()].sort()) {
+      yield* (schedulesByDate.get(dueDate) ?? []).flatMap(({ itemId }) => findItem(itemId) ?? []);
+    }
+  }
 }
 
 /** Returns up to `limit` due items, by last credit and then due date. */
 export function selectReviews(
-  pool: readonly ScoredItem[],
-  schedules: SchedulesByItemId,
+  schedules: readonly ReviewSchedule[],
+  findItem: ReviewItemLookup,
   today: LocalDate,
   limit: number,
 ): ScoredItem[] {
-  const dueReviews: Review[] = [];
-  for (const item of pool) {
-    const schedule = schedules.get(item.id);
-    if (schedule && schedule.dueDate <= today) dueReviews.push({ item, schedule });
-  }
-
-  const orderedItems = CREDITS.flatMap((credit) =>
-    sortByDueDate(dueReviews.filter(({ schedule }) => schedule.lastCredit === credit)),
-  ).map(({ item }) => item);
-  return takeAcceptedItems(orderedItems, limit, createVarietyPredicate);
+  const dueSchedules = schedules.filter(({ dueDate }) => dueDate <= today);
+  return takeAcceptedItems(
+    iterateByPriority(dueSchedules, findItem),
+    limit,
+    createVarietyPredicate,
+  );
 }

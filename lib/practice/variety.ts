@@ -19,7 +19,7 @@ export function createVarietyPredicate(selectedItems: readonly ScoredItem[]): It
 
 /** Returns up to `limit` items in order, each accepted by the predicate for those before it. */
 export function takeAcceptedItems(
-  items: readonly ScoredItem[],
+  items: Iterable<ScoredItem>,
   limit: number,
   createPredicate: PredicateFactory,
 ): ScoredItem[] {
