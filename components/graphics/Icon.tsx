@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '../theme/colors';
@@ -16,7 +16,7 @@ interface IconProps {
 }
 
 /** Always decorative: the adjacent text or the enclosing control carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'text',
   size = 20,
@@ -34,4 +34,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
@@ -12,7 +12,7 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon, hue, size = 40 }: IconTileProps): ReactNode {
+export const IconTile = memo(function IconTile({ icon, hue, size = 40 }: IconTileProps): ReactNode {
   const { isLargeText } = useLayout();
   const colors = useColors();
   if (isLargeText) return null;
@@ -24,4 +24,4 @@ export function IconTile({ icon, hue, size = 40 }: IconTileProps): ReactNode {
       <Icon icon={icon} color={hue} size={size / 2} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -42,7 +42,11 @@ interface WaveBandsProps {
   className: string;
 }
 
-export function WaveBands({ hue, shape, className }: WaveBandsProps): ReactNode {
+export const WaveBands = memo(function WaveBands({
+  hue,
+  shape,
+  className,
+}: WaveBandsProps): ReactNode {
   const color = useColors()[hue];
   return (
     <View aria-hidden className={className}>
@@ -53,4 +57,4 @@ export function WaveBands({ hue, shape, className }: WaveBandsProps): ReactNode 
       </Svg>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { getPosterPath, isVideoPath } from '@/lib/content/mediaPaths';
 
@@ -19,7 +19,7 @@ interface MediaCardProps {
   caption?: ReactNode;
 }
 
-export function MediaCard({
+export const MediaCard = memo(function MediaCard({
   mediaPath,
   description,
   isDescriptionExpanded,
@@ -50,4 +50,4 @@ export function MediaCard({
       )}
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Scene } from '@/lib/content/schema';
@@ -9,7 +9,13 @@ import { Divider } from '../layout/Card';
 import { HighlightedText } from '../text/HighlightedText';
 import type { ColorToken } from '../theme/colors';
 
-export function SceneContent({ scene, hue }: { scene: Scene; hue: ColorToken }): ReactNode {
+export const SceneContent = memo(function SceneContent({
+  scene,
+  hue,
+}: {
+  scene: Scene;
+  hue: ColorToken;
+}): ReactNode {
   return (
     <View className="gap-3">
       <HighlightedText color="textSecondary">{scene.context}</HighlightedText>
@@ -28,4 +34,4 @@ export function SceneContent({ scene, hue }: { scene: Scene; hue: ColorToken }):
       )}
     </View>
   );
-}
+});

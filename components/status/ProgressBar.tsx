@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -31,7 +31,7 @@ interface ProgressBarProps {
 }
 
 /** Hidden from screen readers: show the same value as text beside it. */
-export function ProgressBar({
+export const ProgressBar = memo(function ProgressBar({
   value,
   maxValue,
   hue = 'primaryText',
@@ -48,7 +48,7 @@ export function ProgressBar({
       ))}
     </View>
   );
-}
+});
 
 interface LabelledProgressBarProps extends Omit<ProgressBarProps, 'className'> {
   label: string;

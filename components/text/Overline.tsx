@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Heading } from './Heading';
@@ -17,7 +17,7 @@ interface OverlineProps {
 }
 
 /** A small heading in capitals, above a card or a section. */
-export function Overline({
+export const Overline = memo(function Overline({
   label,
   icon,
   color = 'textMuted',
@@ -40,4 +40,4 @@ export function Overline({
       )}
     </View>
   );
-}
+});

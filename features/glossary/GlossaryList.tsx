@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { FilterChipRow } from '@/components/controls/Chip';
 import { SearchField } from '@/components/controls/SearchField';
@@ -38,7 +38,9 @@ const EntryRow = memo(function EntryRow({ entry }: { entry: GlossaryEntry }): Re
 export function GlossaryList({ header }: { header: ReactNode }): ReactNode {
   const [query, setQuery] = useState('');
   const [skill, setSkill] = useState<Skill | null>(null);
-  const entries = searchGlossary(query, skill);
+  // Deferring lets the typed character appear before the new rows render.
+  const deferredQuery = useDeferredValue(query);
+  const entries = searchGlossary(deferredQuery, skill);
 
   function clearSearch(): void {
     setQuery('');

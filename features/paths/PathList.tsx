@@ -15,6 +15,7 @@ export function PathList({ header }: { header: ReactNode }): ReactNode {
       header={header}
       data={paths}
       rowGap={12}
+      initialRowCount={5}
       renderItem={({ item }) => <PathCard path={item} />}
     />
   );

@@ -28,6 +28,7 @@ export function StoryList({ header }: { header: ReactNode }): ReactNode {
       header={header}
       data={stories}
       rowGap={12}
+      initialRowCount={4}
       renderItem={({ item, index }) => <StoryCard story={item} isFeatured={index === 0} />}
     />
   );
