@@ -6,7 +6,7 @@ import { auditBundledContent } from './bundledContent';
 import { parseEnumValue, runCommand } from './commandLine';
 import { readFileSizes } from './files';
 import { formatViolation, type Scope, SCOPES } from './violation';
-import { MEDIA_DIRECTORY } from '../shared/directories';
+import { MEDIA_DIRECTORY } from '../common/directories';
 
 function runAudit(): number {
   const { values } = parseArgs({ options: { skill: { type: 'string' } } });

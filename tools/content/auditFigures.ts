@@ -7,7 +7,7 @@ import {
 } from '@/lib/content/constants';
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
-import { formatPercentage } from '../shared/statistics';
+import { formatPercentage } from '../common/statistics';
 import { getChatPercentage } from './checks/chatShare';
 import {
   formatHeuristicResult,

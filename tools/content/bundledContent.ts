@@ -1,4 +1,4 @@
-import { CONTENT_DIRECTORY, MEDIA_DIRECTORY } from '../shared/directories';
+import { CONTENT_DIRECTORY, MEDIA_DIRECTORY } from '../common/directories';
 import { runChecks } from './checks/runChecks';
 import { readFileSizes, readFileTexts } from './files';
 import { parseContent, type ParsedContent } from './parseContent';

@@ -1,4 +1,4 @@
-import { getErrorMessage } from '../shared/errors';
+import { getErrorMessage } from '../common/errors';
 
 export function parseEnumValue<T extends string | number>(
   optionName: string,

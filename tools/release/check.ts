@@ -3,8 +3,8 @@ import path from 'node:path';
 import { checkAutolinking } from './autolinking';
 import { checkBundle, formatMegabytes, readBundles } from './bundles';
 import { checkPrebuild } from './prebuild';
-import { PROJECT_DIRECTORY } from '../shared/directories';
-import { getErrorMessage } from '../shared/errors';
+import { PROJECT_DIRECTORY } from '../common/directories';
+import { getErrorMessage } from '../common/errors';
 
 /** Returns one message for each violation. */
 type Check = () => string[] | Promise<string[]>;

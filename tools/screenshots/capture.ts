@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { captureScenario, type CaptureOptions } from './captureScenario';
 import { DEVICES } from './devices';
 import type { Scenario } from './scenario';
-import { findChromium } from '../shared/findChromium';
+import { findChromium } from '../common/findChromium';
 import { EYES_FACES_SCENARIOS } from './scenarios/eyesFaces';
 import { LIBRARY_SCENARIOS } from './scenarios/library';
 import { SESSION_SCENARIOS } from './scenarios/session';

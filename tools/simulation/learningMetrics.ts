@@ -6,7 +6,7 @@ import { indexSchedules } from '@/lib/practice/schedule';
 import { createSeededRandom } from '@/lib/random';
 import { createDefaultProfile } from '@/lib/storage/records';
 
-import { getMedian } from '../shared/statistics';
+import { getMedian } from '../common/statistics';
 
 export interface Cohort {
   firstSightAccuracy: number;

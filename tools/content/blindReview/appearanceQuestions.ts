@@ -1,7 +1,7 @@
 import { groupByKey } from '@/lib/arrays';
 import type { ContentBank } from '@/lib/content/schema';
 
-import { getElement } from '../../shared/lookup';
+import { getElement } from '../../common/lookup';
 import { getMediaAssets } from '../items';
 import { selectItems, selectStories } from './selection';
 import type { Choice, Question, ReviewSelection } from './types';

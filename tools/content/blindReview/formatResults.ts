@@ -3,7 +3,7 @@ import { groupByKey } from '@/lib/arrays';
 import type { Answer } from './parseAnswers';
 import { getFailures, isEvidenceWithheld, LIMITS_BY_REVIEW_TYPE, scoreAnswers } from './scoring';
 import type { ReviewType } from './types';
-import { formatPercentage } from '../../shared/statistics';
+import { formatPercentage } from '../../common/statistics';
 
 function groupByCategory(answers: readonly Answer[]): [string, Answer[]][] {
   return [...groupByKey(answers, (answer) => answer.question.category)].sort(([first], [second]) =>

@@ -1,6 +1,6 @@
 import type { Answer } from './parseAnswers';
 import type { ReviewType } from './types';
-import { getMean, getPercentage } from '../../shared/statistics';
+import { getMean, getPercentage } from '../../common/statistics';
 
 interface Score {
   answerCount: number;

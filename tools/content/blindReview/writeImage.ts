@@ -6,7 +6,7 @@ import path from 'node:path';
 import { isVideoPath } from '@/lib/content/mediaPaths';
 
 import type { ImagePanel } from './types';
-import { MEDIA_DIRECTORY } from '../../shared/directories';
+import { MEDIA_DIRECTORY } from '../../common/directories';
 
 const GRID_COLUMN_COUNT = 4;
 const GRID_ROW_COUNT = 4;

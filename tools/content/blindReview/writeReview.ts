@@ -10,7 +10,7 @@ import { getImageFileName, KEY_FILE_NAME, SHEETS_DIRECTORY_NAME } from './fileNa
 import { formatSheet } from './formatSheet';
 import { answerKeySchema, type Question, type ReviewSelection, type ReviewType } from './types';
 import { writeImage } from './writeImage';
-import { MEDIA_DIRECTORY } from '../../shared/directories';
+import { MEDIA_DIRECTORY } from '../../common/directories';
 
 interface ReviewRequest {
   type: ReviewType;

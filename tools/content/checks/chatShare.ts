@@ -1,6 +1,6 @@
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
-import { formatPercentage, getPercentage } from '../../shared/statistics';
+import { formatPercentage, getPercentage } from '../../common/statistics';
 import { getSkillItems, isTextItem, TEXT_SKILLS } from '../items';
 import type { Violation } from '../violation';
 

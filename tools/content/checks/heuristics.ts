@@ -1,7 +1,7 @@
 import { SKILLS } from '@/lib/content/constants';
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
-import { formatPercentage, getMean, getPercentage } from '../../shared/statistics';
+import { formatPercentage, getMean, getPercentage } from '../../common/statistics';
 import { getSkillItems, isTextItem } from '../items';
 import { getEvidenceTexts, getScenes, getSceneTexts, splitWords } from '../text';
 import type { Scope, Violation } from '../violation';

@@ -1,7 +1,7 @@
 import { sumValues } from '@/lib/arrays';
 import { isVideoPath } from '@/lib/content/mediaPaths';
 
-import { getMean } from '../../shared/statistics';
+import { getMean } from '../../common/statistics';
 import type { FileSizes } from '../files';
 import type { Violation } from '../violation';
 

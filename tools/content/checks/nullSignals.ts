@@ -7,7 +7,7 @@ import {
 } from '@/lib/content/constants';
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
-import { formatPercentage, getPercentage } from '../../shared/statistics';
+import { formatPercentage, getPercentage } from '../../common/statistics';
 import { getSkillItems, INTERPRETATION_SKILLS } from '../items';
 import { checkEachItem, type Violation } from '../violation';
 

@@ -2,8 +2,8 @@ import { groupByKey } from '@/lib/arrays';
 import { SKILLS } from '@/lib/content/constants';
 import type { ContentBank, ScoredItem } from '@/lib/content/schema';
 
-import { getElement } from '../../shared/lookup';
-import { formatPercentage, getPercentage } from '../../shared/statistics';
+import { getElement } from '../../common/lookup';
+import { formatPercentage, getPercentage } from '../../common/statistics';
 import { countDistinctValues, getIds } from '../collections';
 import { getFullCreditOptions, getSkillItems } from '../items';
 import type { Violation } from '../violation';

@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { getElement } from '../../shared/lookup';
+import { getElement } from '../../common/lookup';
 import { parseScenes } from '../sceneSchema';
 import { HashFile } from './hashFile';
 

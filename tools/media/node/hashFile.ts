@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { MEDIA_DIRECTORY } from '../../shared/directories';
+import { MEDIA_DIRECTORY } from '../../common/directories';
 import type { Scene } from '../sceneSchema';
 import { getOutputPaths } from './outputPaths';
 import type { SceneEntry } from './sceneFiles';

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { isRasterizer, RASTERIZER_NAMES, type Rasterizer } from './rasterizers';
-import { MEDIA_DIRECTORY } from '../../shared/directories';
+import { MEDIA_DIRECTORY } from '../../common/directories';
 
 const USAGE = `Usage: npm run media:render -- --source-directory DIR [options] [scene files...]
   --output-directory DIR   default: assets/media

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import { chromium } from 'playwright-core';
 
-import { findChromium } from '../../shared/findChromium';
+import { findChromium } from '../../common/findChromium';
 import type { Scene } from '../sceneSchema';
 import { CHROMIUM_ARGUMENTS_BY_RASTERIZER, type Rasterizer } from './rasterizers';
 import { startSourceServer } from './sourceServer';

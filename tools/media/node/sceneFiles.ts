@@ -2,7 +2,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { getErrorMessage } from '../../shared/errors';
+import { getErrorMessage } from '../../common/errors';
 import { parseScenes, type Scene } from '../sceneSchema';
 
 const SCENE_DIRECTORY = path.resolve(__dirname, '../scenes');

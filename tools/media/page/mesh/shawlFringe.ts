@@ -2,7 +2,7 @@
 import type { Vector3 } from 'three';
 
 import type { ControlMesh } from './controlMesh';
-import { getElement } from '../../../shared/lookup';
+import { getElement } from '../../../common/lookup';
 
 export const SHAWL_PERSON_ID = 'Female_Adult_06';
 const EYELASH_MAX_DISTANCE_CM = 10;

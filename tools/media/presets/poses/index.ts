@@ -5,7 +5,7 @@ import { GESTURES } from './gestures';
 import { HOLDING_POSES } from './holdingPoses';
 import { POSTURES } from './postures';
 import type { Pose } from './types';
-import { getEntry } from '../../../shared/lookup';
+import { getEntry } from '../../../common/lookup';
 
 const MIRRORED_GAZES = {
   leftWrist: 'rightWrist',
