@@ -17,10 +17,20 @@ export interface ListItemProps {
   caption?: string;
   /** At the end of the row, or under the caption with large text. */
   trailing?: ReactNode;
+  /** Also moves `trailing` under the caption in a narrow window. */
+  hasWideTrailing?: boolean;
 }
 
-export function ListItem({ icon, hue, title, caption, trailing }: ListItemProps): ReactNode {
-  const { isLargeText } = useLayout();
+export function ListItem({
+  icon,
+  hue,
+  title,
+  caption,
+  trailing,
+  hasWideTrailing,
+}: ListItemProps): ReactNode {
+  const { isLargeText, isNarrow } = useLayout();
+  const isStacked = isLargeText || (isNarrow && hasWideTrailing);
   return (
     <View className="min-h-16 shrink grow flex-row items-center gap-3 px-4 py-2.5">
       <IconTile icon={icon} hue={hue} />
@@ -31,9 +41,9 @@ export function ListItem({ icon, hue, title, caption, trailing }: ListItemProps)
             {caption}
           </Text>
         )}
-        {isLargeText && trailing && <View className="items-start pt-2">{trailing}</View>}
+        {isStacked && trailing && <View className="items-start pt-2">{trailing}</View>}
       </View>
-      {!isLargeText && trailing}
+      {!isStacked && trailing}
     </View>
   );
 }

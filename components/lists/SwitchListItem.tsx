@@ -6,7 +6,9 @@ import { Control } from '../controls/Control';
 import { COLORS_BY_SCHEME } from '../theme/colors';
 import { useColors } from '../theme/ThemeScope';
 
-interface SwitchListItemProps extends Required<Omit<ListItemProps, 'trailing'>> {
+interface SwitchListItemProps extends Required<
+  Pick<ListItemProps, 'icon' | 'hue' | 'title' | 'caption'>
+> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

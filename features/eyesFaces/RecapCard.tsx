@@ -21,7 +21,7 @@ export function RecapCard({ answer }: { answer: EyesFacesAnswer }): ReactNode {
           accessible
           role="img"
           aria-label={item.descriptionB}
-          className="h-28 w-28 overflow-hidden rounded-md bg-surfaceRaised"
+          className="aspect-square w-1/3 max-w-28 overflow-hidden rounded-md bg-surfaceRaised"
         >
           <DecorativeImage mediaPath={item.mediaAssetB} />
         </View>

@@ -33,7 +33,7 @@ const SWITCH_DETAILS = {
     icon: Target,
     hue: 'outLoudPractice',
     title: 'Scoring',
-    caption: 'Give each answer a score and XP',
+    caption: 'Score answers and earn XP',
   },
   showXpStreak: {
     icon: Flame,

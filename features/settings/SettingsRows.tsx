@@ -21,6 +21,7 @@ export function DailyCountRow(): ReactNode {
       icon={ListChecks}
       hue="primaryText"
       title="Daily moments"
+      hasWideTrailing
       caption={`From ${MIN_DAILY_COUNT} to ${MAX_DAILY_COUNT}`}
       trailing={
         <Stepper
@@ -43,6 +44,7 @@ export function ExcludedItemsRow(): ReactNode {
       icon={EyeOff}
       hue="subtext"
       title="Hidden moments"
+      hasWideTrailing
       caption={excludedCount > 0 ? `${excludedCount} hidden` : 'None hidden'}
       trailing={
         excludedCount > 0 && (

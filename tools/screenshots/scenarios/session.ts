@@ -127,7 +127,7 @@ export const SESSION_SCENARIOS: Scenario[] = [
   showFeedback('pair', pairItems, 0),
   showFeedback('picture', photoItems, 1, { settings: CALM_OFF }),
   showFeedback('video', videoItems, 0),
-  showFeedback('whole-moment', chatItems, 1, { steps: [pressControl(/^Show all/)] }),
+  showFeedback('evidence-toggled', chatItems, 1, { steps: [pressControl(/of the moment$/)] }),
   showFeedback('safety', findItems(textFields).filter(isSafetyItem), 0),
   showFeedback('picture-pair', photoPairItems, 0),
   showFeedback('disagree', spokenItems, 0, { steps: [openDisagreementSheet] }),
