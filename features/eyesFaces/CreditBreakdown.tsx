@@ -60,7 +60,7 @@ function FeelingRow({ feeling, answers }: BreakdownProps & { feeling: string }):
   if (isLargeText) return <Text>{description}</Text>;
   return (
     <View accessible aria-label={description} className="flex-row items-center gap-3">
-      <Text variant="caption" font="bold" className="w-[35%]">
+      <Text variant="caption" font="bold" className="w-2/5">
         {feeling}
       </Text>
       {STAGES.map(({ creditKey, hue }) => (
@@ -83,7 +83,7 @@ export function FeelingBreakdown({ answers }: BreakdownProps): ReactNode {
     <Card className="gap-3.5 p-4">
       {!isLargeText && (
         <View aria-hidden className="flex-row gap-3">
-          <Text variant="overline" color="textMuted" className="w-[35%]">
+          <Text variant="overline" color="textMuted" className="w-2/5">
             Feeling
           </Text>
           {STAGES.map(({ label }) => (
