@@ -112,6 +112,12 @@ describe('fill', () => {
     expect(Math.max(...safetyCounts)).toBe(1);
   });
 
+  test('avoids the cue of a recently answered item', () => {
+    const [recentItem] = findItems({ skill: 'tone' });
+    const items = sampleDailyItems({ reviewSchedules: [createSchedule(recentItem, NOT_DUE)] });
+    expect(items.map(({ cueId }) => cueId)).not.toContain(recentItem.cueId);
+  });
+
   test('prefers unseen items at the current level', () => {
     expect(getLevels(levelTwoProfile)).toEqual([2]);
   });

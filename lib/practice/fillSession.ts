@@ -21,6 +21,7 @@ export interface FillOptions {
   /** When true, the null-signal share takes priority over the preference for unseen items. */
   reservesNullSignals: boolean;
   schedules: SchedulesByItemId;
+  recentCueIds: ReadonlySet<string>;
   random: RandomSource;
 }
 
@@ -55,7 +56,7 @@ function needsNullSignal(selectedItems: readonly ScoredItem[], itemCount: number
 
 function pickNextItem(
   selectedItems: readonly ScoredItem[],
-  { skillPools, itemCount, reservesNullSignals, schedules, random }: FillOptions,
+  { skillPools, itemCount, reservesNullSignals, schedules, recentCueIds, random }: FillOptions,
 ): ScoredItem | undefined {
   const isUnselected: ItemPredicate = (item) => !selectedItems.includes(item);
   const availablePools = skillPools.filter((pool) => pool.items.some(isUnselected));
@@ -75,6 +76,7 @@ function pickNextItem(
   if (isNullSignalNeeded) candidates = preferItems(candidates, isNullSignal);
   const selectedCueIds = selectedItems.map((item) => item.cueId);
   candidates = preferItems(candidates, (item) => !selectedCueIds.includes(item.cueId));
+  candidates = preferItems(candidates, (item) => !recentCueIds.has(item.cueId));
   return pickRandomValue(candidates, random);
 }
 
