@@ -17,9 +17,10 @@ const PURCHASE_HINT = 'Levels 2–6 come with the full unlock.';
 
 function describeRequirement(progress: SkillProgress, isScoringOn: boolean): string {
   if (!isScoringOn) return `You move up once most of your last ${CREDIT_WINDOW_SIZE} answers fit.`;
-  const requirement = `Average ${LEVEL_UP_MEAN_CREDIT * 100}% over ${CREDIT_WINDOW_SIZE} answers to move up.`;
+  const requiredPercentage = LEVEL_UP_MEAN_CREDIT * 100;
+  const requirement = `Average ${requiredPercentage}% over ${CREDIT_WINDOW_SIZE} answers to move up.`;
   if (progress.recentCredits.length === 0) return requirement;
-  return `${requirement} You’re at ${Math.round(getMeanCredit(progress) * 100)}%.`;
+  return `Your average is ${Math.round(getMeanCredit(progress) * 100)}%. Moving up needs ${requiredPercentage}%.`;
 }
 
 /** Returns undefined unless the credit window qualifies for a level-up. */
@@ -51,5 +52,5 @@ export function getLevelHint(progress: SkillProgress, profile: Profile, today: L
   if (countingDate) {
     return `You’ve seen every moment at this level in the last week. Answers count towards the next level again from ${formatDate(countingDate, 'weekday')}.`;
   }
-  return `${describeRequirement(progress, profile.settings.scoringOn)}\n${fullUnlock ? 'A moment counts once a week. One level a day at most.' : PURCHASE_HINT}`;
+  return `${describeRequirement(progress, profile.settings.scoringOn)}\n${fullUnlock ? 'Each moment counts once a week.' : PURCHASE_HINT}`;
 }
