@@ -1,18 +1,17 @@
-import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import { FilterChipRow } from '@/components/controls/Chip';
 import { SearchField } from '@/components/controls/SearchField';
 import { ListGroupRow } from '@/components/lists/ListGroup';
-import { LinkListItem } from '@/components/lists/ListItem';
 import { VirtualList } from '@/components/lists/VirtualList';
 import { SKILL_DETAILS } from '@/components/skillDetails';
 import { EmptyState } from '@/components/status/EmptyState';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import { SKILLS, type Skill } from '@/lib/content/constants';
 import { createGlossarySearch } from '@/lib/content/glossarySearch';
-import type { GlossaryEntry } from '@/lib/content/schema';
+
+import { GlossaryEntryRow } from './GlossaryEntryRow';
 
 const searchGlossary = createGlossarySearch(bundledCatalog);
 
@@ -23,24 +22,12 @@ const SKILL_FILTERS = SKILLS.map((skill) => ({
   hue: skill,
 }));
 
-const EntryRow = memo(function EntryRow({ entry }: { entry: GlossaryEntry }): ReactNode {
-  return (
-    <LinkListItem
-      icon={SKILL_DETAILS[entry.skill].icon}
-      hue={entry.skill}
-      title={entry.term}
-      caption={entry.summary}
-      onPress={() => router.navigate(`/cue/${entry.id}`)}
-    />
-  );
-});
-
 export function GlossaryList({ header }: { header: ReactNode }): ReactNode {
   const [query, setQuery] = useState('');
   const [skill, setSkill] = useState<Skill | null>(null);
   // Deferring lets the typed character appear before the new rows render.
   const deferredQuery = useDeferredValue(query);
-  const entries = searchGlossary(deferredQuery, skill);
+  const entries = useMemo(() => searchGlossary(deferredQuery, skill), [deferredQuery, skill]);
 
   function clearSearch(): void {
     setQuery('');
@@ -59,7 +46,7 @@ export function GlossaryList({ header }: { header: ReactNode }): ReactNode {
       }
       renderItem={({ item, index }) => (
         <ListGroupRow index={index} rowCount={entries.length}>
-          <EntryRow entry={item} />
+          <GlossaryEntryRow entry={item} />
         </ListGroupRow>
       )}
       emptyState={

@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/layout/Section';
 import { ListGroup } from '@/components/lists/ListGroup';
-import { LinkListItem } from '@/components/lists/ListItem';
-import { SKILL_DETAILS } from '@/components/skillDetails';
 import { Text } from '@/components/text/Text';
+import { GlossaryEntryRow } from '@/features/glossary/GlossaryEntryRow';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import { selectStrongCues, selectWeakCues, type CueSummary } from '@/lib/insights/cues';
 import type { FirstAnswer } from '@/lib/insights/firstAnswers';
@@ -25,20 +23,10 @@ function CueList({ cues, emptyText, showsFigures }: CueListProps): ReactNode {
       {cues.map(({ cueId, answerCount, errorCount }) => {
         const entry = bundledCatalog.findGlossaryEntry(cueId);
         if (!entry) return null;
-        return (
-          <LinkListItem
-            key={cueId}
-            icon={SKILL_DETAILS[entry.skill].icon}
-            hue={entry.skill}
-            title={entry.term}
-            caption={
-              showsFigures
-                ? `Best answer in ${answerCount - errorCount} of ${answerCount}`
-                : entry.summary
-            }
-            onPress={() => router.navigate(`/cue/${cueId}`)}
-          />
-        );
+        const caption = showsFigures
+          ? `Best answer in ${answerCount - errorCount} of ${answerCount}`
+          : undefined;
+        return <GlossaryEntryRow key={cueId} entry={entry} caption={caption} />;
       })}
     </ListGroup>
   );
