@@ -22,9 +22,8 @@ import { useLayout } from '@/components/theme/useLayout';
 import { useSessionLauncher } from '@/features/session/useSessionLauncher';
 import { BackButton } from '@/features/shell/BackButton';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
-import { isForAudience } from '@/lib/content/audience';
 import { bundledCatalog } from '@/lib/content/bundledCatalog';
-import { canAccessContent } from '@/lib/practice/access';
+import { canAccessContent, createVisibilityPredicate } from '@/lib/practice/access';
 import { useLearnerAudience, useProfile } from '@/stores/hooks';
 
 import { RelatedItems } from './RelatedItems';
@@ -56,7 +55,7 @@ export function GlossaryEntryScreen(): ReactNode {
   const { name, icon } = SKILL_DETAILS[entry.skill];
   const relatedItems = bundledCatalog
     .getItemsForCue(cueId)
-    .filter((item) => isForAudience(item, audience) && !excludedItemIds.includes(item.id))
+    .filter(createVisibilityPredicate(audience, excludedItemIds))
     .sort((first, second) => first.level - second.level);
   const mainButton = relatedItems.some((item) => canAccessContent(item, entitlement)) ? (
     <Button label="Practise this cue" onPress={() => launchSession({ type: 'cue', cueId })} />

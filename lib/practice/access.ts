@@ -1,5 +1,5 @@
 import { getLearnerAudience, isForAudience } from '../content/audience';
-import type { Level } from '../content/constants';
+import type { LearnerAudience, Level } from '../content/constants';
 import type { ScoredItem } from '../content/schema';
 import type { Entitlement, Profile } from '../storage/records';
 
@@ -24,12 +24,18 @@ export function canAccessContent(content: LockableContent, entitlement: Entitlem
 export type EligibilityRecords = Pick<Profile, 'settings' | 'entitlement' | 'excludedItemIds'>;
 export type ItemPredicate = (item: ScoredItem) => boolean;
 
-/** An item is eligible for a session when it is unlocked, for the audience and not excluded. */
+/** An item is visible when it is for `audience` and not in `excludedItemIds`. It may be locked. */
+export function createVisibilityPredicate(
+  audience: LearnerAudience,
+  excludedItemIds: readonly string[],
+): ItemPredicate {
+  const excludedItemIdSet = new Set(excludedItemIds);
+  return (item) => isForAudience(item, audience) && !excludedItemIdSet.has(item.id);
+}
+
+/** An item is eligible for a session when it is visible and unlocked. */
 export function createEligibilityPredicate(records: EligibilityRecords): ItemPredicate {
   const audience = getLearnerAudience(records.settings);
-  const excludedItemIds = new Set(records.excludedItemIds);
-  return (item) =>
-    isForAudience(item, audience) &&
-    canAccessContent(item, records.entitlement) &&
-    !excludedItemIds.has(item.id);
+  const isVisible = createVisibilityPredicate(audience, records.excludedItemIds);
+  return (item) => isVisible(item) && canAccessContent(item, records.entitlement);
 }
