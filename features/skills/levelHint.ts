@@ -18,8 +18,9 @@ const PURCHASE_HINT = 'Levels 2–6 come with the full unlock.';
 function describeRequirement(progress: SkillProgress, isScoringOn: boolean): string {
   if (!isScoringOn) return `You move up once most of your last ${CREDIT_WINDOW_SIZE} answers fit.`;
   const requiredPercentage = LEVEL_UP_MEAN_CREDIT * 100;
-  const requirement = `Average ${requiredPercentage}% over ${CREDIT_WINDOW_SIZE} answers to move up.`;
-  if (progress.recentCredits.length === 0) return requirement;
+  if (progress.recentCredits.length === 0) {
+    return `Average ${requiredPercentage}% over ${CREDIT_WINDOW_SIZE} answers to move up.`;
+  }
   return `Your average is ${Math.round(getMeanCredit(progress) * 100)}%. Moving up needs ${requiredPercentage}%.`;
 }
 
