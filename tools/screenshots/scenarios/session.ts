@@ -63,7 +63,11 @@ export const FINISHED_SESSION = createSession(spokenItems, [1, 1, 1, 1, 0.5, 1, 
   finishDate: toLocalDate(new Date()),
 });
 
-function showSession(name: string, session: Session, fields: Partial<Scenario> = {}): Scenario {
+function createSessionScenario(
+  name: string,
+  session: Session,
+  fields: Partial<Scenario> = {},
+): Scenario {
   return {
     name,
     url: '/session/sample',
@@ -73,81 +77,95 @@ function showSession(name: string, session: Session, fields: Partial<Scenario> =
   };
 }
 
-function showQuestion(name: string, items: ScoredItem[], fields?: Partial<Scenario>): Scenario {
-  return showSession(`session-${name}`, createSession(items, [1, 1]), {
+function createQuestionScenario(
+  name: string,
+  items: ScoredItem[],
+  fields?: Partial<Scenario>,
+): Scenario {
+  return createSessionScenario(`session-${name}`, createSession(items, [1, 1]), {
     settings: CALM_OFF,
     ...fields,
   });
 }
 
-function showFeedback(
+function createFeedbackScenario(
   name: string,
   items: ScoredItem[],
   credit: Credit,
   fields?: Partial<Scenario>,
 ): Scenario {
-  return showSession(`feedback-${name}`, createSession(items, [1, 1, credit]), fields);
+  return createSessionScenario(`feedback-${name}`, createSession(items, [1, 1, credit]), fields);
 }
 
 const selectLastOption = pressControl(/./, 'radio');
 const openDisagreementSheet = pressControl('I read it differently');
 
 export const SESSION_SCENARIOS: Scenario[] = [
-  showQuestion('spoken', spokenItems, { steps: [selectLastOption] }),
-  showQuestion('chat', chatItems),
-  showQuestion('pair', pairItems, { steps: [selectLastOption] }),
-  showQuestion('what-changed', findItems({ kind: 'whatChanged', mediaType: 'none' })),
-  showQuestion('reply', findItems({ skill: 'outLoudPractice' })),
-  showQuestion('pause', spokenItems, { steps: [pressControl('Pause')] }),
-  showQuestion('picture', photoItems, { steps: [selectLastOption] }),
-  showQuestion('picture-group', findItems({ skill: 'groupDynamics', mediaType: 'photo' })),
-  showQuestion('picture-description', photoItems, {
+  createQuestionScenario('spoken', spokenItems, { steps: [selectLastOption] }),
+  createQuestionScenario('chat', chatItems),
+  createQuestionScenario('pair', pairItems, { steps: [selectLastOption] }),
+  createQuestionScenario('what-changed', findItems({ kind: 'whatChanged', mediaType: 'none' })),
+  createQuestionScenario('reply', findItems({ skill: 'outLoudPractice' })),
+  createQuestionScenario('pause', spokenItems, { steps: [pressControl('Pause')] }),
+  createQuestionScenario('picture', photoItems, { steps: [selectLastOption] }),
+  createQuestionScenario(
+    'picture-group',
+    findItems({ skill: 'groupDynamics', mediaType: 'photo' }),
+  ),
+  createQuestionScenario('picture-description', photoItems, {
     steps: [pressControl('Read the description')],
   }),
-  showQuestion('picture-enlarged', photoItems, { steps: [pressControl(/Enlarge$/)] }),
-  showQuestion('picture-missing', photoItems, { preparePage: blockRequests(/\.webp/) }),
-  showQuestion('picture-pair', photoPairItems, { steps: [selectLastOption] }),
-  showQuestion('picture-pair-missing', photoPairItems, {
+  createQuestionScenario('picture-enlarged', photoItems, { steps: [pressControl(/Enlarge$/)] }),
+  createQuestionScenario('picture-missing', photoItems, { preparePage: blockRequests(/\.webp/) }),
+  createQuestionScenario('picture-pair', photoPairItems, { steps: [selectLastOption] }),
+  createQuestionScenario('picture-pair-missing', photoPairItems, {
     preparePage: blockRequests(/-b\..*webp/),
   }),
-  showQuestion('picture-what-changed', findItems({ kind: 'whatChanged', mediaType: 'photo' })),
-  showQuestion('video-waiting', videoItems),
-  showQuestion('video-playing', videoItems, { steps: [pressControl('Half speed')] }),
-  showQuestion('video-ended', videoItems, {
+  createQuestionScenario(
+    'picture-what-changed',
+    findItems({ kind: 'whatChanged', mediaType: 'photo' }),
+  ),
+  createQuestionScenario('video-waiting', videoItems),
+  createQuestionScenario('video-playing', videoItems, { steps: [pressControl('Half speed')] }),
+  createQuestionScenario('video-ended', videoItems, {
     steps: [pressControl('Play'), (page) => page.waitForTimeout(4000)],
   }),
-  showQuestion('video-missing', videoItems, { preparePage: blockRequests(/\.mp4/) }),
-  showSession('session-closed', createSession(spokenItems, [1], { state: 'done' })),
-  showFeedback('best', spokenItems, 1, { settings: CALM_OFF }),
-  showFeedback('partial', chatItems, 0.5, { settings: CALM_OFF }),
-  showFeedback('none', spokenItems, 0, { settings: CALM_OFF }),
-  showFeedback('calm', spokenItems, 0),
-  showFeedback('calm-best', spokenItems, 1),
-  showFeedback('scoring-off', chatItems, 0.5, { settings: { ...CALM_OFF, scoringOn: false } }),
-  showFeedback('pair', pairItems, 0),
-  showFeedback('picture', photoItems, 1, { settings: CALM_OFF }),
-  showFeedback('video', videoItems, 0),
-  showFeedback('evidence-toggled', chatItems, 1, { steps: [pressControl(/of the moment$/)] }),
-  showFeedback('safety', findItems(textFields).filter(isSafetyItem), 0),
-  showFeedback('picture-pair', photoPairItems, 0),
-  showFeedback('disagree', spokenItems, 0, { steps: [openDisagreementSheet] }),
-  showFeedback('excluded', spokenItems, 0, {
+  createQuestionScenario('video-missing', videoItems, { preparePage: blockRequests(/\.mp4/) }),
+  createSessionScenario('session-closed', createSession(spokenItems, [1], { state: 'done' })),
+  createFeedbackScenario('best', spokenItems, 1, { settings: CALM_OFF }),
+  createFeedbackScenario('partial', chatItems, 0.5, { settings: CALM_OFF }),
+  createFeedbackScenario('none', spokenItems, 0, { settings: CALM_OFF }),
+  createFeedbackScenario('calm', spokenItems, 0),
+  createFeedbackScenario('calm-best', spokenItems, 1),
+  createFeedbackScenario('scoring-off', chatItems, 0.5, {
+    settings: { ...CALM_OFF, scoringOn: false },
+  }),
+  createFeedbackScenario('pair', pairItems, 0),
+  createFeedbackScenario('picture', photoItems, 1, { settings: CALM_OFF }),
+  createFeedbackScenario('video', videoItems, 0),
+  createFeedbackScenario('evidence-toggled', chatItems, 1, {
+    steps: [pressControl(/of the moment$/)],
+  }),
+  createFeedbackScenario('safety', findItems(textFields).filter(isSafetyItem), 0),
+  createFeedbackScenario('picture-pair', photoPairItems, 0),
+  createFeedbackScenario('disagree', spokenItems, 0, { steps: [openDisagreementSheet] }),
+  createFeedbackScenario('excluded', spokenItems, 0, {
     steps: [openDisagreementSheet, pressControl('Don’t show this again'), scrollToEnd],
   }),
-  showSession('summary', FINISHED_SESSION),
-  showSession('summary-skill', {
+  createSessionScenario('summary', FINISHED_SESSION),
+  createSessionScenario('summary-skill', {
     ...FINISHED_SESSION,
     source: { type: 'skill', skill: 'subtext', level: 1 },
   }),
-  showSession('summary-level-up', {
+  createSessionScenario('summary-level-up', {
     ...FINISHED_SESSION,
     levelUps: [{ skill: 'subtext', level: 3 }],
   }),
-  showSession('summary-scoring-off', FINISHED_SESSION, {
+  createSessionScenario('summary-scoring-off', FINISHED_SESSION, {
     settings: { scoringOn: false, showXpStreak: false },
   }),
-  showSession('summary-look-back', FINISHED_SESSION, { steps: [scrollToEnd] }),
-  showSession('summary-answer', FINISHED_SESSION, {
+  createSessionScenario('summary-look-back', FINISHED_SESSION, { steps: [scrollToEnd] }),
+  createSessionScenario('summary-answer', FINISHED_SESSION, {
     url: `/session/sample/${FINISHED_SESSION.itemIds[4]}`,
   }),
 ];

@@ -3,7 +3,7 @@ import { pressControl, type Scenario, type Step } from '../scenario';
 const pressBuy = pressControl(/^Buy/);
 const pressRestore = pressControl('Restore');
 
-function showUnlock(name: string, devOptions: string, ...steps: Step[]): Scenario {
+function createUnlockScenario(name: string, devOptions: string, ...steps: Step[]): Scenario {
   return {
     name: `unlock-${name}`,
     url: `/unlock?delay=0&${devOptions}`,
@@ -13,15 +13,15 @@ function showUnlock(name: string, devOptions: string, ...steps: Step[]): Scenari
 }
 
 export const UNLOCK_SCENARIOS: Scenario[] = [
-  showUnlock('ready', ''),
-  showUnlock('loading-price', 'delay=60000'),
-  showUnlock('no-price', 'price=none'),
-  showUnlock('buying', 'delay=4000', pressBuy),
-  showUnlock('purchased', '', pressBuy),
-  showUnlock('pending', 'buy=pending', pressBuy),
-  showUnlock('cancelled', 'buy=cancelled', pressBuy),
-  showUnlock('failed', 'buy=failed', pressBuy),
-  showUnlock('no-purchase', 'restore=none', pressRestore),
-  showUnlock('unreachable', 'restore=unreachable', pressRestore),
+  createUnlockScenario('ready', ''),
+  createUnlockScenario('loading-price', 'delay=60000'),
+  createUnlockScenario('no-price', 'price=none'),
+  createUnlockScenario('buying', 'delay=4000', pressBuy),
+  createUnlockScenario('purchased', '', pressBuy),
+  createUnlockScenario('pending', 'buy=pending', pressBuy),
+  createUnlockScenario('cancelled', 'buy=cancelled', pressBuy),
+  createUnlockScenario('failed', 'buy=failed', pressBuy),
+  createUnlockScenario('no-purchase', 'restore=none', pressRestore),
+  createUnlockScenario('unreachable', 'restore=unreachable', pressRestore),
   { name: 'unlock-owned', url: '/unlock', profile: 'month' },
 ];
