@@ -10,8 +10,7 @@ import type { IconComponent } from '@/components/graphics/Icon';
 import type { ColorToken } from '@/components/theme/colors';
 import { getOptionNoun } from '@/features/item/optionNoun';
 import type { Credit } from '@/lib/content/constants';
-import { findOption, getBestOption } from '@/lib/content/options';
-import { isSafetyItem } from '@/lib/content/safety';
+import { findAlternativeOption, findOption, getBestOption } from '@/lib/content/options';
 import type { ScoredItem } from '@/lib/content/schema';
 import type { SessionAnswer, Settings } from '@/lib/storage/records';
 
@@ -108,9 +107,8 @@ export function getOptionRows(
   }
 
   const chosenRow = { ...bestRow, label: `You chose · ${bestLabel}`, note };
-  const alternative = item.options.find((option) => option.credit === 0.5);
-  // Presenting an alternative to a warning sign would read as approval of it.
-  if (!isCalm || !alternative || isSafetyItem(item)) return [chosenRow];
+  const alternative = findAlternativeOption(item);
+  if (!isCalm || !alternative) return [chosenRow];
   return [
     chosenRow,
     { ...NEUTRAL_INDICATOR, label: CALM_HEADING, text: alternative.text, note: alternative.note },

@@ -1,4 +1,5 @@
-import type { Option } from './schema';
+import { isSafetyItem } from './safety';
+import type { Option, ScoredItem } from './schema';
 
 interface ItemWithOptions {
   id: string;
@@ -13,4 +14,9 @@ export function getBestOption(item: ItemWithOptions): Option {
 
 export function findOption(item: ItemWithOptions, optionId: string): Option | undefined {
   return item.options.find((option) => option.id === optionId);
+}
+
+/** Returns the credit-0.5 option. A safety item has none: it would read as approval of the danger. */
+export function findAlternativeOption(item: ScoredItem): Option | undefined {
+  return isSafetyItem(item) ? undefined : item.options.find((option) => option.credit === 0.5);
 }

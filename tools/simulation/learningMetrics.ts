@@ -1,17 +1,12 @@
-import { simulateDays, type SimulatedDay } from '@/dev/simulatedLearner';
-import { bundledCatalog } from '@/lib/content/bundledCatalog';
+import type { SimulatedDay } from '@/dev/simulatedLearner';
 import { SKILLS, type Skill } from '@/lib/content/constants';
 import { CREDIT_WINDOW_SIZE, getSkillProgress } from '@/lib/practice/levels';
 import { indexSchedules } from '@/lib/practice/schedule';
-import { createSeededRandom } from '@/lib/random';
-import { createDefaultProfile } from '@/lib/storage/records';
 
+import { simulateLearner, type LearnerOptions } from './simulateLearner';
 import { getMedian } from '../common/statistics';
 
-export interface Cohort {
-  firstSightAccuracy: number;
-  fullUnlock: boolean;
-  dayCount: number;
+export interface Cohort extends Omit<LearnerOptions, 'teenMode' | 'seed'> {
   /** Every second learner uses Teen mode. */
   learnerCount: number;
 }
@@ -25,27 +20,6 @@ export interface LearningMetrics {
   minSessionSize: number;
   minFinalLevel: number;
   medianFinalLevel: number;
-}
-
-function simulateLearner(
-  { firstSightAccuracy, fullUnlock, dayCount }: Cohort,
-  seed: number,
-): SimulatedDay[] {
-  const initialProfile = createDefaultProfile();
-  initialProfile.entitlement.fullUnlock = fullUnlock;
-  initialProfile.settings.teenMode = seed % 2 === 1;
-  const startTime = new Date(2027, 0, 1, 12);
-  const random = createSeededRandom(seed);
-  return [
-    ...simulateDays({
-      catalog: bundledCatalog,
-      initialProfile,
-      startTime,
-      dayCount,
-      firstSightAccuracy,
-      random,
-    }),
-  ];
 }
 
 /** Returns the days from each credit-0 answer to the next answer: Infinity if there was none. */
@@ -85,7 +59,7 @@ function getLevelUpRepeatFlags(days: SimulatedDay[]): boolean[] {
 
 export function measureLearning(cohort: Cohort): LearningMetrics {
   const learners = Array.from({ length: cohort.learnerCount }, (_, seed) =>
-    simulateLearner(cohort, seed),
+    simulateLearner({ ...cohort, teenMode: seed % 2 === 1, seed }),
   );
   const repeatFlags = learners.flatMap(getLevelUpRepeatFlags);
   const finalLevels = learners.flatMap((days) =>

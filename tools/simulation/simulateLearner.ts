@@ -1,0 +1,30 @@
+import { simulateDays, type SimulatedDay } from '@/dev/simulatedLearner';
+import { bundledCatalog } from '@/lib/content/bundledCatalog';
+import { createSeededRandom } from '@/lib/random';
+import { createDefaultProfile } from '@/lib/storage/records';
+
+export interface LearnerOptions {
+  firstSightAccuracy: number;
+  fullUnlock: boolean;
+  teenMode: boolean;
+  dayCount: number;
+  seed: number;
+}
+
+/** Plays the bundled content from a fresh install. */
+export function simulateLearner(options: LearnerOptions): SimulatedDay[] {
+  const { firstSightAccuracy, fullUnlock, teenMode, dayCount, seed } = options;
+  const initialProfile = createDefaultProfile();
+  initialProfile.entitlement.fullUnlock = fullUnlock;
+  initialProfile.settings.teenMode = teenMode;
+  return [
+    ...simulateDays({
+      catalog: bundledCatalog,
+      initialProfile,
+      startTime: new Date(2027, 0, 1, 12),
+      dayCount,
+      firstSightAccuracy,
+      random: createSeededRandom(seed),
+    }),
+  ];
+}
