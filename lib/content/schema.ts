@@ -55,6 +55,10 @@ export const scoredItemSchema = baseItemSchema.extend({
   evidenceSubstrings: z.array(textSchema).min(1),
   clarifyingQuestion: textSchema.optional(),
   variantGroupId: idSchema.optional(),
+  /** The pictured people. Each keeps one name in every media item. */
+  castNames: z.array(textSchema).optional(),
+  /** Keys of `content/plot-devices.json`. */
+  plotDeviceIds: z.array(idSchema),
 });
 
 /** Side A is the eyes crop and side B the whole face. An option's `id` is its feeling. */

@@ -54,6 +54,7 @@ export function createItem(overrides: Partial<ScoredItem> = {}): ScoredItem {
     scene: createScene(),
     options: createOptions(),
     evidenceSubstrings: ['word1'],
+    plotDeviceIds: ['late-arrival'],
     tags: [],
     ...overrides,
   };
