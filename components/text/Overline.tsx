@@ -13,6 +13,8 @@ interface OverlineProps {
   iconColor?: ColorToken;
   /** Shown at the opposite end of the row. */
   detail?: string;
+  detailIcon?: IconComponent;
+  detailColor?: ColorToken;
   autoFocus?: boolean;
 }
 
@@ -23,6 +25,8 @@ export const Overline = memo(function Overline({
   color = 'textMuted',
   iconColor = color,
   detail,
+  detailIcon,
+  detailColor = 'textMuted',
   autoFocus,
 }: OverlineProps): ReactNode {
   return (
@@ -34,9 +38,12 @@ export const Overline = memo(function Overline({
         </Heading>
       </View>
       {detail && (
-        <Text variant="caption" color="textMuted">
-          {detail}
-        </Text>
+        <View className="max-w-full flex-row items-center gap-2">
+          {detailIcon && <Icon icon={detailIcon} size={16} color={detailColor} />}
+          <Text variant="caption" color={detailColor} className="shrink">
+            {detail}
+          </Text>
+        </View>
       )}
     </View>
   );

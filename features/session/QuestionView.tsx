@@ -1,3 +1,4 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +11,9 @@ import { Overline } from '@/components/text/Overline';
 import type { OptionSelection } from '@/features/item/itemSides';
 import { ItemContext, ItemStimulus } from '@/features/item/ItemStimulus';
 import type { Option, ScoredItem } from '@/lib/content/schema';
-import { useSetting } from '@/stores/hooks';
+import { useProfile, useSetting } from '@/stores/hooks';
+
+const REVIEW_DETAIL = { detail: 'Review', detailIcon: RotateCcw, detailColor: 'info' } as const;
 
 interface QuestionViewProps {
   item: ScoredItem;
@@ -21,6 +24,10 @@ interface QuestionViewProps {
 export function QuestionView({ item, options, selection }: QuestionViewProps): ReactNode {
   const autoplayVideo = useSetting('autoplayVideo');
   const alwaysShowDescriptions = useSetting('alwaysShowDescriptions');
+  const isReview = useProfile(({ reviewSchedules }) =>
+    reviewSchedules.some(({ itemId }) => itemId === item.id),
+  );
+  const detailProps = isReview ? REVIEW_DETAIL : { detail: `Level ${item.level}` };
   const { name, icon } = SKILL_DETAILS[item.skill];
   const isPair = item.kind === 'pair';
   const prompt = <Heading className="pt-1">{item.prompt}</Heading>;
@@ -28,13 +35,7 @@ export function QuestionView({ item, options, selection }: QuestionViewProps): R
   return (
     <EnterTransition type="fade" style={{ flex: 1 }}>
       <HintedScrollColumn>
-        <Overline
-          autoFocus
-          icon={icon}
-          color={item.skill}
-          label={name}
-          detail={`Level ${item.level}`}
-        />
+        <Overline autoFocus icon={icon} color={item.skill} label={name} {...detailProps} />
         <ItemContext item={item} />
         {isPair && prompt}
         <ItemStimulus

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 
-import { findThreeCreditItems, findItems } from '@/test/factories';
+import { createSchedule, findThreeCreditItems, findItems } from '@/test/factories';
 import {
   advanceTime,
   answerItem,
@@ -20,6 +20,16 @@ const items = findThreeCreditItems(3);
 test('cannot submit before an option is selected', async () => {
   await renderSession(items);
   expect(screen.getByRole('button', { name: 'Choose a reading' })).toBeDisabled();
+});
+
+test('marks an item that was answered before as a review', async () => {
+  await renderSession(items, { reviewSchedules: [createSchedule(items[0])] });
+  expect(screen.getByText('Review')).toBeOnTheScreen();
+});
+
+test('does not mark an unseen item as a review', async () => {
+  await renderSession(items, { reviewSchedules: [createSchedule(items[1])] });
+  expect(screen.queryByText('Review')).toBeNull();
 });
 
 test('starts the next item with nothing selected', async () => {

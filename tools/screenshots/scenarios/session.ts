@@ -103,6 +103,7 @@ const openDisagreementSheet = pressControl('I read it differently');
 export const SESSION_SCENARIOS: Scenario[] = [
   createQuestionScenario('spoken', spokenItems, { steps: [selectLastOption] }),
   createQuestionScenario('chat', chatItems),
+  createQuestionScenario('review', spokenItems, { profile: 'fiveYears' }),
   createQuestionScenario('pair', pairItems, { steps: [selectLastOption] }),
   createQuestionScenario('what-changed', findItems({ kind: 'whatChanged', mediaType: 'none' })),
   createQuestionScenario('reply', findItems({ skill: 'outLoudPractice' })),
