@@ -35,14 +35,26 @@ export function pickRandomValue<T>(values: readonly T[], random: RandomSource): 
   return values[Math.floor(random() * values.length)];
 }
 
-/** Picks with probability proportional to `getWeight`. Returns undefined when `values` is empty. */
+/**
+ * Returns `count` evenly spaced values in [0, 1), in random order (systematic sampling). Each value
+ * by itself is uniform.
+ */
+export function drawEvenQuantiles(count: number, random: RandomSource): number[] {
+  const offset = random();
+  const quantiles = Array.from({ length: count }, (_, index) => (index + offset) / count);
+  return shuffleArray(quantiles, random);
+}
+
+/**
+ * A uniform `quantile` picks with probability proportional to `getWeight`. Returns undefined when
+ * `values` is empty.
+ */
 export function pickWeightedValue<T>(
   values: readonly T[],
   getWeight: (value: T) => number,
-  random: RandomSource,
+  quantile: number,
 ): T | undefined {
-  const totalWeight = sumValues(values.map(getWeight));
-  let remainingWeight = random() * totalWeight;
+  let remainingWeight = quantile * sumValues(values.map(getWeight));
   for (const value of values) {
     remainingWeight -= getWeight(value);
     if (remainingWeight < 0) return value;

@@ -96,6 +96,14 @@ describe('fill', () => {
     );
   });
 
+  test('includes every skill in a first session', () => {
+    const skillCounts = Array.from(
+      { length: 50 },
+      (_, seed) => new Set(buildPlan({}, DAILY, seed).items.map(({ skill }) => skill)).size,
+    );
+    expect(Math.min(...skillCounts)).toBe(SKILLS.length);
+  });
+
   test('makes at least a quarter of daily items null signals on average', () => {
     const items = sampleDailyItems({});
     expect(
@@ -116,6 +124,14 @@ describe('fill', () => {
     const [recentItem] = findItems({ skill: 'tone' });
     const items = sampleDailyItems({ reviewSchedules: [createSchedule(recentItem, NOT_DUE)] });
     expect(items.map(({ cueId }) => cueId)).not.toContain(recentItem.cueId);
+  });
+
+  test('has no plot device twice in a first session', () => {
+    const repeatCounts = Array.from({ length: 50 }, (_, seed) => {
+      const deviceIds = buildPlan({}, DAILY, seed).items.flatMap((item) => item.plotDeviceIds);
+      return deviceIds.length - new Set(deviceIds).size;
+    });
+    expect(Math.max(...repeatCounts)).toBe(0);
   });
 
   test('prefers unseen items at the current level', () => {

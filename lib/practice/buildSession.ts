@@ -13,7 +13,7 @@ import { shuffleArray, type RandomSource } from '../random';
 import type { Profile, SessionSource } from '../storage/records';
 
 const CUE_SESSION_ITEM_COUNT = 4;
-/** The fill avoids the cues of this many latest new items: about two weeks of practice. */
+/** The fill avoids items similar to this many latest new ones: about two weeks of practice. */
 const RECENT_ITEM_COUNT = 60;
 /** Keeps a skill whose mean credit is 1 in the draw. */
 const MIN_SKILL_WEIGHT = 0.1;
@@ -44,12 +44,10 @@ function buildWithReviews(
   const itemCount = profile.settings.dailyCount;
   const reviewLimit = Math.floor(itemCount / 2);
   const reviews = selectReviews(profile.reviewSchedules, findReviewItem, today, reviewLimit);
-  const recentCueIds = new Set(
-    profile.reviewSchedules
-      .slice(-RECENT_ITEM_COUNT)
-      .flatMap(({ itemId }) => catalog.findScoredItem(itemId)?.cueId ?? []),
-  );
-  const items = fillSession({ ...fillOptions, reviews, itemCount, recentCueIds, random });
+  const recentItems = profile.reviewSchedules
+    .slice(-RECENT_ITEM_COUNT)
+    .flatMap(({ itemId }) => catalog.findScoredItem(itemId) ?? []);
+  const items = fillSession({ ...fillOptions, reviews, itemCount, recentItems, random });
   // Null signals are selected last, so the selection order would reveal them.
   return { items: shuffleArray(items, random), reviewCount: reviews.length };
 }

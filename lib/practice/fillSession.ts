@@ -1,8 +1,14 @@
 import type { Level } from '../content/constants';
 import type { ScoredItem } from '../content/schema';
-import { pickRandomValue, pickWeightedValue, type RandomSource } from '../random';
+import {
+  drawEvenQuantiles,
+  pickRandomValue,
+  pickWeightedValue,
+  type RandomSource,
+} from '../random';
 import type { ItemPredicate } from './access';
 import type { SchedulesByItemId } from './schedule';
+import { createSimilarityHistory } from './similarity';
 import { createVarietyPredicate } from './variety';
 
 const NULL_SIGNAL_SHARE = 0.25;
@@ -21,7 +27,8 @@ export interface FillOptions {
   /** When true, the null-signal share takes priority over the preference for unseen items. */
   reservesNullSignals: boolean;
   schedules: SchedulesByItemId;
-  recentCueIds: ReadonlySet<string>;
+  /** Ordered by first answer, oldest first. */
+  recentItems: readonly ScoredItem[];
   random: RandomSource;
 }
 
@@ -54,14 +61,16 @@ function needsNullSignal(selectedItems: readonly ScoredItem[], itemCount: number
   return missingCount >= itemCount - selectedItems.length;
 }
 
-function pickNextItem(
+/** Returns the highest-priority items of the skill that `skillQuantile` picks. */
+function getCandidates(
   selectedItems: readonly ScoredItem[],
-  { skillPools, itemCount, reservesNullSignals, schedules, recentCueIds, random }: FillOptions,
-): ScoredItem | undefined {
+  skillQuantile: number,
+  { skillPools, itemCount, reservesNullSignals, schedules }: FillOptions,
+): readonly ScoredItem[] {
   const isUnselected: ItemPredicate = (item) => !selectedItems.includes(item);
   const availablePools = skillPools.filter((pool) => pool.items.some(isUnselected));
-  const pool = pickWeightedValue(availablePools, ({ weight }) => weight, random);
-  if (!pool) return undefined;
+  const pool = pickWeightedValue(availablePools, ({ weight }) => weight, skillQuantile);
+  if (!pool) return [];
 
   const isNullSignal: ItemPredicate = (item) => item.isNullSignal;
   const isNullSignalNeeded = needsNullSignal(selectedItems, itemCount);
@@ -73,20 +82,21 @@ function pickNextItem(
     pool.level,
     schedules,
   );
-  if (isNullSignalNeeded) candidates = preferItems(candidates, isNullSignal);
-  const selectedCueIds = selectedItems.map((item) => item.cueId);
-  candidates = preferItems(candidates, (item) => !selectedCueIds.includes(item.cueId));
-  candidates = preferItems(candidates, (item) => !recentCueIds.has(item.cueId));
-  return pickRandomValue(candidates, random);
+  return isNullSignalNeeded ? preferItems(candidates, isNullSignal) : candidates;
 }
 
 /** Adds items to `reviews` until there are `itemCount`, or the pools are exhausted. */
 export function fillSession(options: FillOptions): ScoredItem[] {
-  const selectedItems = [...options.reviews];
-  while (selectedItems.length < options.itemCount) {
-    const item = pickNextItem(selectedItems, options);
+  const { reviews, recentItems, itemCount, random } = options;
+  const selectedItems = [...reviews];
+  const history = createSimilarityHistory(recentItems.concat(reviews));
+  // Independent draws have the same mean, but can give one skill far more than its weight's share.
+  for (const skillQuantile of drawEvenQuantiles(itemCount - reviews.length, random)) {
+    const candidates = getCandidates(selectedItems, skillQuantile, options);
+    const item = pickRandomValue(history.selectLeastSimilarItems(candidates), random);
     if (!item) break;
     selectedItems.push(item);
+    history.appendItem(item);
   }
   return selectedItems;
 }

@@ -1,5 +1,6 @@
-// Command line entry point: prints the metrics of a simulated year of daily sessions.
+// Command line entry point: prints the metrics of simulated daily sessions.
 import { measureLearning } from './learningMetrics';
+import { measureVariety } from './varietyMetrics';
 
 const rows = [0.5, 0.7, 0.9].flatMap((firstSightAccuracy) =>
   [false, true].map((fullUnlock) => {
@@ -19,3 +20,4 @@ const rows = [0.5, 0.7, 0.9].flatMap((firstSightAccuracy) =>
 );
 
 console.table(rows);
+console.table([measureVariety(1000)]);

@@ -11,6 +11,9 @@ export interface LearnerOptions {
   seed: number;
 }
 
+/** The first two weeks of a learner who has not made the purchase. */
+export const NEW_LEARNER = { dayCount: 14, firstSightAccuracy: 0.7, fullUnlock: false };
+
 /** Plays the bundled content from a fresh install. */
 export function simulateLearner(options: LearnerOptions): SimulatedDay[] {
   const { firstSightAccuracy, fullUnlock, teenMode, dayCount, seed } = options;
