@@ -48,7 +48,7 @@ function buildWithReviews(
     .slice(-RECENT_ITEM_COUNT)
     .flatMap(({ itemId }) => catalog.findScoredItem(itemId) ?? []);
   const items = fillSession({ ...fillOptions, reviews, itemCount, recentItems, random });
-  // Null signals are selected last, so the selection order would reveal them.
+  // The fill selects null signals first, so the selection order would reveal them.
   return { items: shuffleArray(items, random), reviewCount: reviews.length };
 }
 

@@ -8,7 +8,7 @@ import {
 } from '../random';
 import type { ItemPredicate } from './access';
 import type { SchedulesByItemId } from './schedule';
-import { createSimilarityHistory } from './similarity';
+import { createSimilarityHistory, type SimilarityHistory } from './similarity';
 import { createVarietyPredicate } from './variety';
 
 const NULL_SIGNAL_SHARE = 0.25;
@@ -54,35 +54,36 @@ function selectLeastSeenItems(
   return candidates.filter((_, index) => answerDates[index] === oldestDate);
 }
 
-/** True when every remaining slot is needed to reach the null-signal share. */
-function needsNullSignal(selectedItems: readonly ScoredItem[], itemCount: number): boolean {
-  const selectedCount = selectedItems.filter((item) => item.isNullSignal).length;
-  const missingCount = Math.ceil(itemCount * NULL_SIGNAL_SHARE) - selectedCount;
-  return missingCount >= itemCount - selectedItems.length;
+function isNullSignal(item: ScoredItem): boolean {
+  return item.isNullSignal;
 }
 
-/** Returns the highest-priority items of the skill that `skillQuantile` picks. */
-function getCandidates(
+function pickNextItem(
   selectedItems: readonly ScoredItem[],
+  history: SimilarityHistory,
   skillQuantile: number,
-  { skillPools, itemCount, reservesNullSignals, schedules }: FillOptions,
-): readonly ScoredItem[] {
+  { skillPools, itemCount, reservesNullSignals, schedules, random }: FillOptions,
+): ScoredItem | undefined {
   const isUnselected: ItemPredicate = (item) => !selectedItems.includes(item);
   const availablePools = skillPools.filter((pool) => pool.items.some(isUnselected));
   const pool = pickWeightedValue(availablePools, ({ weight }) => weight, skillQuantile);
-  if (!pool) return [];
+  if (!pool) return undefined;
 
-  const isNullSignal: ItemPredicate = (item) => item.isNullSignal;
-  const isNullSignalNeeded = needsNullSignal(selectedItems, itemCount);
+  const missingNullSignalCount =
+    Math.ceil(itemCount * NULL_SIGNAL_SHARE) - selectedItems.filter(isNullSignal).length;
+  const isReservedSlot =
+    reservesNullSignals && missingNullSignalCount >= itemCount - selectedItems.length;
 
   let candidates: readonly ScoredItem[] = pool.items.filter(isUnselected);
-  if (isNullSignalNeeded && reservesNullSignals) candidates = preferItems(candidates, isNullSignal);
+  if (isReservedSlot) candidates = preferItems(candidates, isNullSignal);
   candidates = selectLeastSeenItems(
     preferItems(candidates, createVarietyPredicate(selectedItems)),
     pool.level,
     schedules,
   );
-  return isNullSignalNeeded ? preferItems(candidates, isNullSignal) : candidates;
+  candidates = history.selectLeastSimilarItems(candidates);
+  if (missingNullSignalCount > 0) candidates = preferItems(candidates, isNullSignal);
+  return pickRandomValue(candidates, random);
 }
 
 /** Adds items to `reviews` until there are `itemCount`, or the pools are exhausted. */
@@ -92,8 +93,7 @@ export function fillSession(options: FillOptions): ScoredItem[] {
   const history = createSimilarityHistory(recentItems.concat(reviews));
   // Independent draws have the same mean, but can give one skill far more than its weight's share.
   for (const skillQuantile of drawEvenQuantiles(itemCount - reviews.length, random)) {
-    const candidates = getCandidates(selectedItems, skillQuantile, options);
-    const item = pickRandomValue(history.selectLeastSimilarItems(candidates), random);
+    const item = pickNextItem(selectedItems, history, skillQuantile, options);
     if (!item) break;
     selectedItems.push(item);
     history.appendItem(item);

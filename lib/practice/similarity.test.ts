@@ -43,6 +43,18 @@ test('keeps the item with the oldest match when all are similar', () => {
   expect(createSimilarityHistory(items).selectLeastSimilarItems(items)).toEqual([items[0]]);
 });
 
+test('prefers one recent shared key to two old ones', () => {
+  const history = createSimilarityHistory([
+    createDistinctItem('old'),
+    createDistinctItem('recent'),
+  ]);
+  const items = [
+    createDistinctItem('first', { cueId: 'old-cue', plotDeviceIds: ['old-device'] }),
+    createDistinctItem('second', { cueId: 'recent-cue' }),
+  ];
+  expect(history.selectLeastSimilarItems(items)).toEqual([items[1]]);
+});
+
 test('treats an appended item as the newest', () => {
   const items = [createDistinctItem('first'), createDistinctItem('second')];
   const history = createSimilarityHistory(items);

@@ -4,7 +4,7 @@ import type { ScoredItem } from '../content/schema';
 /** Tracks how recently the learner met each similarity key. */
 export interface SimilarityHistory {
   appendItem: (item: ScoredItem) => void;
-  /** Returns the items that share no key with the history, or else those that did longest ago. */
+  /** Returns the items whose keys occur least, and least recently, in the history. */
   selectLeastSimilarItems: (items: readonly ScoredItem[]) => ScoredItem[];
 }
 
@@ -27,15 +27,20 @@ export function createSimilarityHistory(initialItems: readonly ScoredItem[]): Si
     itemCount++;
   }
 
-  /** Returns -1 when no item of the history is similar to `item`. */
-  function findLastSimilarIndex(item: ScoredItem): number {
-    return Math.max(...getSimilarityKeys(item).map((key) => lastIndexesByKey.get(key) ?? -1));
+  /** Each shared key scores at least `itemCount`, and up to twice that when it is recent. */
+  function getSimilarityScore(item: ScoredItem): number {
+    let score = 0;
+    for (const key of getSimilarityKeys(item)) {
+      const lastIndex = lastIndexesByKey.get(key);
+      if (lastIndex !== undefined) score += itemCount + lastIndex;
+    }
+    return score;
   }
 
   function selectLeastSimilarItems(items: readonly ScoredItem[]): ScoredItem[] {
-    const similarIndexes = items.map(findLastSimilarIndex);
-    const minIndex = Math.min(...similarIndexes);
-    return items.filter((_, index) => similarIndexes[index] === minIndex);
+    const scores = items.map(getSimilarityScore);
+    const minScore = Math.min(...scores);
+    return items.filter((_, index) => scores[index] === minScore);
   }
 
   initialItems.forEach(appendItem);
