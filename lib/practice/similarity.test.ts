@@ -45,12 +45,21 @@ test('keeps the item with the oldest match when all are similar', () => {
 
 test('prefers one recent shared key to two old ones', () => {
   const history = createSimilarityHistory([
-    createDistinctItem('old'),
+    createDistinctItem('old', { castNames: ['Tessa'] }),
     createDistinctItem('recent'),
   ]);
   const items = [
-    createDistinctItem('first', { cueId: 'old-cue', plotDeviceIds: ['old-device'] }),
-    createDistinctItem('second', { cueId: 'recent-cue' }),
+    createDistinctItem('first', { castNames: ['Tessa'], plotDeviceIds: ['old-device'] }),
+    createDistinctItem('second', { plotDeviceIds: ['recent-device'] }),
+  ];
+  expect(history.selectLeastSimilarItems(items)).toEqual([items[1]]);
+});
+
+test('prefers a shared plot device to a shared cue', () => {
+  const history = createSimilarityHistory([createDistinctItem('seen')]);
+  const items = [
+    createDistinctItem('first', { cueId: 'seen-cue' }),
+    createDistinctItem('second', { plotDeviceIds: ['seen-device'] }),
   ];
   expect(history.selectLeastSimilarItems(items)).toEqual([items[1]]);
 });

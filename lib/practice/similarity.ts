@@ -1,6 +1,9 @@
 import { LEARNER_SPEAKER } from '../content/constants';
 import type { ScoredItem } from '../content/schema';
 
+/** A repeated cue gives the answer away, which a repeated person or setting does not. */
+const CUE_WEIGHT = 2;
+
 /** Tracks how recently the learner met each similarity key. */
 export interface SimilarityHistory {
   appendItem: (item: ScoredItem) => void;
@@ -27,12 +30,13 @@ export function createSimilarityHistory(initialItems: readonly ScoredItem[]): Si
     itemCount++;
   }
 
-  /** Each shared key scores at least `itemCount`, and up to twice that when it is recent. */
+  /** Sums the shared keys. The newest counts about twice as much as the oldest. */
   function getSimilarityScore(item: ScoredItem): number {
     let score = 0;
     for (const key of getSimilarityKeys(item)) {
       const lastIndex = lastIndexesByKey.get(key);
-      if (lastIndex !== undefined) score += itemCount + lastIndex;
+      const weight = key === item.cueId ? CUE_WEIGHT : 1;
+      if (lastIndex !== undefined) score += weight * (itemCount + lastIndex);
     }
     return score;
   }
