@@ -5,9 +5,7 @@ import { LEARNER_AUDIENCES } from '@/lib/content/constants';
 
 import { parseEnumValue, parsePositiveInteger, runCommand } from './commandLine';
 import { formatTrial } from './formatTrial';
-import { simulateLearner } from '../simulation/simulateLearner';
-
-const TRIAL_LEARNER = { dayCount: 14, firstSightAccuracy: 0.7, fullUnlock: false };
+import { NEW_LEARNER, simulateLearner } from '../simulation/simulateLearner';
 
 function runTrial(): number {
   const { values } = parseArgs({
@@ -15,7 +13,7 @@ function runTrial(): number {
   });
   const audience = parseEnumValue('--audience', values.audience, LEARNER_AUDIENCES);
   const seed = parsePositiveInteger('--seed', values.seed);
-  const days = simulateLearner({ ...TRIAL_LEARNER, teenMode: audience === 'teen', seed });
+  const days = simulateLearner({ ...NEW_LEARNER, teenMode: audience === 'teen', seed });
   console.log(formatTrial(days, audience));
   return 0;
 }
