@@ -56,9 +56,9 @@ export const scoredItemSchema = baseItemSchema.extend({
   clarifyingQuestion: textSchema.optional(),
   variantGroupId: idSchema.optional(),
   /** The pictured people. Each keeps one name in every media item. */
-  castNames: z.array(textSchema).optional(),
+  castNames: z.array(textSchema).min(1).optional(),
   /** Keys of `content/plot-devices.json`. */
-  plotDeviceIds: z.array(idSchema),
+  plotDeviceIds: z.array(idSchema).min(1),
 });
 
 /** Side A is the eyes crop and side B the whole face. An option's `id` is its feeling. */

@@ -4,6 +4,7 @@ import type { FileSizes } from '../files';
 import type { Violation } from '../violation';
 import { checkAudienceCounts } from './audienceCounts';
 import { checkBannedPhrases } from './bannedPhrases';
+import { checkCastNames } from './castNames';
 import { checkChatShare } from './chatShare';
 import { checkCueReferences } from './cueReferences';
 import { checkErrorTypes } from './errorTypes';
@@ -20,6 +21,11 @@ import { checkNullSignals } from './nullSignals';
 import { checkOptions } from './options';
 import { checkPairBalance } from './pairBalance';
 import { checkPaths } from './paths';
+import {
+  checkPlotDeviceCounts,
+  checkPlotDeviceReferences,
+  checkRepeatedPlots,
+} from './plotDevices';
 import { checkSides } from './sides';
 import { checkStories } from './stories';
 import { checkStraightQuotes } from './straightQuotes';
@@ -36,12 +42,16 @@ const BANK_CHECKS: readonly ((bank: ContentBank) => Violation[])[] = [
   checkErrorTypes,
   checkSides,
   checkEvidence,
+  checkCastNames,
   checkCueReferences,
   checkVariantGroups,
   checkExplanationLengths,
   checkSceneLengths,
   checkBannedPhrases,
   checkNearDuplicates,
+  checkPlotDeviceReferences,
+  checkPlotDeviceCounts,
+  checkRepeatedPlots,
   checkEyesFacesOptions,
   checkPaths,
   checkStories,
