@@ -19,7 +19,7 @@ const QUESTIONS = [
 
 function formatInstructions(audience: LearnerAudience, dayCount: number): string {
   return [
-    `These are one user’s first ${dayCount} days with an app for practising how to read people. Read them once, in order, as that user: ${READER_ROLES[audience]} who is new to the app. Descriptions replace the pictures. The app brings earlier moments back on purpose and marks them as reviews; those are only counted here. Ids and bold labels are not part of the writing.`,
+    `These are one user’s first ${dayCount} days with an app for practising how to read people. Read them once, in order, as that user: ${READER_ROLES[audience]} who is new to the app. Descriptions replace the pictures, where a person who comes back has the same face. The app brings earlier moments back on purpose and marks them as reviews; those are only counted here. Ids and bold labels are not part of the writing.`,
     'Then answer each question with yes or no. Something feels repeated when it makes you think “I have had this one before” or “they keep doing this”. For a yes, give the ids and the words. For a no, say what came closest.',
     QUESTIONS.map((question, index) => `${index + 1}. ${question}`).join('\n'),
   ].join('\n\n');
