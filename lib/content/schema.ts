@@ -59,6 +59,8 @@ export const scoredItemSchema = baseItemSchema.extend({
   castNames: z.array(textSchema).min(1).optional(),
   /** Keys of `content/plot-devices.json`. */
   plotDeviceIds: z.array(idSchema).min(1),
+  /** Memorable places, things or small events that other items also have. */
+  motifs: z.array(idSchema),
 });
 
 /** Side A is the eyes crop and side B the whole face. An option's `id` is its feeling. */

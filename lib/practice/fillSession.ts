@@ -12,6 +12,11 @@ import { createSimilarityHistory, type SimilarityHistory } from './similarity';
 import { createVarietyPredicate } from './variety';
 
 const NULL_SIGNAL_SHARE = 0.25;
+/**
+ * Added to the similarity score of an item with a real signal while the session lacks null signals.
+ * It is below 1, so that a null signal can repeat a motif but not a similarity key.
+ */
+const SIGNAL_PENALTY = 0.7;
 
 /** The items that one skill can contribute. None is above `level`. */
 export interface SkillPool {
@@ -54,6 +59,15 @@ function selectLeastSeenItems(
   return candidates.filter((_, index) => answerDates[index] === oldestDate);
 }
 
+function selectLowestScoringItems(
+  items: readonly ScoredItem[],
+  getScore: (item: ScoredItem) => number,
+): readonly ScoredItem[] {
+  const scores = items.map(getScore);
+  const minScore = Math.min(...scores);
+  return items.filter((_, index) => scores[index] === minScore);
+}
+
 function isNullSignal(item: ScoredItem): boolean {
   return item.isNullSignal;
 }
@@ -81,8 +95,11 @@ function pickNextItem(
     pool.level,
     schedules,
   );
-  candidates = history.selectLeastSimilarItems(candidates);
-  if (missingNullSignalCount > 0) candidates = preferItems(candidates, isNullSignal);
+  const signalPenalty = missingNullSignalCount > 0 ? SIGNAL_PENALTY : 0;
+  candidates = selectLowestScoringItems(
+    candidates,
+    (item) => history.getSimilarityScore(item) + (item.isNullSignal ? 0 : signalPenalty),
+  );
   return pickRandomValue(candidates, random);
 }
 

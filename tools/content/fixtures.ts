@@ -55,6 +55,7 @@ export function createItem(overrides: Partial<ScoredItem> = {}): ScoredItem {
     options: createOptions(),
     evidenceSubstrings: ['word1'],
     plotDeviceIds: ['late-arrival'],
+    motifs: [],
     tags: [],
     ...overrides,
   };

@@ -16,6 +16,7 @@ import { checkItemCounts, checkVideoCounts } from './itemCounts';
 import { checkKindShares } from './kindShares';
 import { checkMediaBudgets } from './mediaBudgets';
 import { checkMediaFiles } from './mediaFiles';
+import { checkMotifs } from './motifs';
 import { checkNearDuplicates } from './nearDuplicates';
 import { checkNullSignals } from './nullSignals';
 import { checkOptions } from './options';
@@ -52,6 +53,7 @@ const BANK_CHECKS: readonly ((bank: ContentBank) => Violation[])[] = [
   checkPlotDeviceReferences,
   checkPlotDeviceCounts,
   checkRepeatedPlots,
+  checkMotifs,
   checkEyesFacesOptions,
   checkPaths,
   checkStories,
