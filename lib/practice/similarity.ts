@@ -1,10 +1,11 @@
 import { LEARNER_SPEAKER } from '../content/constants';
 import type { ScoredItem } from '../content/schema';
+import { getVariantKey } from '../content/variants';
 
-/** A repeated cue gives the answer away, which a repeated person or plot device does not. */
+/** A repeated cue predicts the best option, which a repeated person or plot device does not. */
 const CUE_WEIGHT = 2;
 
-/** Tracks how recently the learner met each similarity key and motif. */
+/** Tracks the index of the last item that had each similarity key and motif. */
 export interface SimilarityHistory {
   appendItem: (item: ScoredItem) => void;
   /**
@@ -17,7 +18,7 @@ export interface SimilarityHistory {
 /** Two items are similar when they share a cue, a plot device, a variant group or a person. */
 export function getSimilarityKeys(item: ScoredItem): string[] {
   const speakers = item.scene.lines.map(({ speaker }) => speaker);
-  return [item.cueId, item.variantGroupId ?? item.id].concat(
+  return [item.cueId, getVariantKey(item)].concat(
     item.plotDeviceIds,
     item.castNames ?? speakers.filter((speaker) => speaker !== LEARNER_SPEAKER),
   );

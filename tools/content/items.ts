@@ -31,11 +31,6 @@ export function getMediaAssets(item: ScoredItem | EyesFacesItem): string[] {
   return [item.mediaAsset, item.mediaAssetB].filter((asset) => asset !== undefined);
 }
 
-/** Returns a key that is equal only for the items of one variant group. */
-export function getVariantKey(item: { id: string; variantGroupId?: string }): string {
-  return item.variantGroupId ?? item.id;
-}
-
 /** Unlike `getBestOption`, accepts invalid items with zero or several options of credit 1. */
 export function getFullCreditOptions(items: readonly Item[]): Option[] {
   return items.flatMap<Option>((item) => item.options).filter((option) => option.credit === 1);

@@ -1,7 +1,8 @@
 import type { ScoredItem } from '@/lib/content/schema';
+import { getVariantKey } from '@/lib/content/variants';
 import { type RandomSource, shuffleArray } from '@/lib/random';
 
-import { getVariantKey, isTextItem } from '../items';
+import { isTextItem } from '../items';
 import { createItemQuestion } from './itemQuestions';
 import type { Question } from './types';
 

@@ -1,8 +1,9 @@
 import type { EyesFacesItem, Option, ScoredItem } from '@/lib/content/schema';
+import { getVariantKey } from '@/lib/content/variants';
 import { type RandomSource, shuffleArray } from '@/lib/random';
 
 import { formatDescriptions, formatScenes, SIDE_LABELS } from '../itemMarkdown';
-import { getMediaAssets, getVariantKey } from '../items';
+import { getMediaAssets } from '../items';
 import type { Choice, Question, ReviewType } from './types';
 
 export type ItemReviewType = Exclude<ReviewType, 'difficulty' | 'appearance'>;

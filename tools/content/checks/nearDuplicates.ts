@@ -1,6 +1,6 @@
 import type { ContentBank, OutLoudItem, ScoredItem } from '@/lib/content/schema';
+import { getVariantKey } from '@/lib/content/variants';
 
-import { getVariantKey } from '../items';
 import { getEvidenceTexts, splitWords } from '../text';
 import { getItemScope, type Violation } from '../violation';
 
