@@ -9,7 +9,7 @@ describe('a year at 70% accuracy', () => {
     expect(buyerMetrics.medianMissReturnDays).toBeLessThanOrEqual(2);
   });
 
-  test('wins levels on at most 25% repeats', () => {
+  test('has at most 25% repeats among level-up credits', () => {
     expect(buyerMetrics.minFinalLevel).toBeGreaterThan(1);
     expect(buyerMetrics.levelUpRepeatShare).toBeLessThanOrEqual(0.25);
   });
@@ -28,7 +28,7 @@ describe.each([0.5, 0.7, 0.9])('at accuracy %p', (firstSightAccuracy) => {
     ).toBe(8);
   });
 
-  test('a buyer wins every level within three years', () => {
+  test('a buyer reaches level 6 in every skill within three years', () => {
     expect(
       measureLearning({ dayCount: 1095, learnerCount: 2, firstSightAccuracy, fullUnlock: true })
         .minFinalLevel,

@@ -3,19 +3,14 @@ import { SKILLS, type Skill } from '@/lib/content/constants';
 import { CREDIT_WINDOW_SIZE, getSkillProgress } from '@/lib/practice/levels';
 import { indexSchedules } from '@/lib/practice/schedule';
 
-import { simulateLearner, type LearnerOptions } from './simulateLearner';
+import { simulateCohort, type Cohort } from './simulateLearner';
 import { getMedian } from '../common/statistics';
-
-export interface Cohort extends Omit<LearnerOptions, 'teenMode' | 'seed'> {
-  /** Every second learner uses Teen mode. */
-  learnerCount: number;
-}
 
 export interface LearningMetrics {
   medianMissReturnDays: number;
-  /** The fewest days on which any learner met an unseen item. */
+  /** The fewest days on which any learner answered an unseen item. */
   minDaysWithUnseenItems: number;
-  /** The share of repeat answers among the credits that won a level. */
+  /** The share of repeat answers among the credits in a level-up window. */
   levelUpRepeatShare: number;
   minSessionSize: number;
   minFinalLevel: number;
@@ -58,9 +53,7 @@ function getLevelUpRepeatFlags(days: SimulatedDay[]): boolean[] {
 }
 
 export function measureLearning(cohort: Cohort): LearningMetrics {
-  const learners = Array.from({ length: cohort.learnerCount }, (_, seed) =>
-    simulateLearner({ ...cohort, teenMode: seed % 2 === 1, seed }),
-  );
+  const learners = simulateCohort(cohort);
   const repeatFlags = learners.flatMap(getLevelUpRepeatFlags);
   const finalLevels = learners.flatMap((days) =>
     SKILLS.map((skill) => getSkillProgress(days.at(-1)?.profile.skillProgress ?? [], skill).level),

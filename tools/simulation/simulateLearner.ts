@@ -3,12 +3,16 @@ import { bundledCatalog } from '@/lib/content/bundledCatalog';
 import { createSeededRandom } from '@/lib/random';
 import { createDefaultProfile } from '@/lib/storage/records';
 
-export interface LearnerOptions {
+interface LearnerOptions {
   firstSightAccuracy: number;
   fullUnlock: boolean;
   teenMode: boolean;
   dayCount: number;
   seed: number;
+}
+
+export interface Cohort extends Omit<LearnerOptions, 'teenMode' | 'seed'> {
+  learnerCount: number;
 }
 
 /** The first two weeks of a learner who has not made the purchase. */
@@ -30,4 +34,11 @@ export function simulateLearner(options: LearnerOptions): SimulatedDay[] {
       random: createSeededRandom(seed),
     }),
   ];
+}
+
+/** A learner's index is its seed. Every second learner uses Teen mode. */
+export function simulateCohort(cohort: Cohort): SimulatedDay[][] {
+  return Array.from({ length: cohort.learnerCount }, (_, seed) =>
+    simulateLearner({ ...cohort, teenMode: seed % 2 === 1, seed }),
+  );
 }

@@ -1,9 +1,10 @@
-import { groupByKey, sumValues } from '@/lib/arrays';
+import type { SimulatedDay } from '@/dev/simulatedLearner';
+import { groupByKey } from '@/lib/arrays';
 import type { ScoredItem } from '@/lib/content/schema';
 import { getSimilarityKeys } from '@/lib/practice/similarity';
 
-import { NEW_LEARNER, simulateLearner } from './simulateLearner';
-import { getMedian } from '../common/statistics';
+import { NEW_LEARNER, simulateCohort } from './simulateLearner';
+import { getMean, getMedian } from '../common/statistics';
 
 export interface VarietyMetrics {
   /** The mean count of new items that share a similarity key with an earlier one. */
@@ -13,8 +14,8 @@ export interface VarietyMetrics {
   maxTopSkillCount: number;
 }
 
-function getNewItems(seed: number): ScoredItem[] {
-  return simulateLearner({ ...NEW_LEARNER, teenMode: seed % 2 === 1, seed })
+function getNewItems(days: readonly SimulatedDay[]): ScoredItem[] {
+  return days
     .flatMap(({ answers }) => answers)
     .filter(({ isRepeat }) => !isRepeat)
     .map(({ item }) => item);
@@ -34,12 +35,12 @@ function getTopSkillCount(items: readonly ScoredItem[]): number {
   );
 }
 
-/** Measures the first two weeks of `learnerCount` learners. Every second one uses Teen mode. */
+/** Measures the first two weeks of `learnerCount` learners. */
 export function measureVariety(learnerCount: number): VarietyMetrics {
-  const itemLists = Array.from({ length: learnerCount }, (_, seed) => getNewItems(seed));
+  const itemLists = simulateCohort({ ...NEW_LEARNER, learnerCount }).map(getNewItems);
   const topSkillCounts = itemLists.map(getTopSkillCount);
   return {
-    meanSimilarItemCount: sumValues(itemLists.map(countSimilarItems)) / learnerCount,
+    meanSimilarItemCount: getMean(itemLists.map(countSimilarItems)),
     medianTopSkillCount: getMedian(topSkillCounts),
     maxTopSkillCount: Math.max(...topSkillCounts),
   };
