@@ -4,15 +4,17 @@ import {
   type PlayPurchase,
   type PlayPurchasesResult,
 } from '@/modules/store-billing/playTypes';
+import {
+  delayResult,
+  HOUR_MILLISECONDS,
+  TIMEOUT_MILLISECONDS,
+  UNSETTLED_PROMISE,
+} from '@/test/billingTimers';
 
 import { createPlayBilling } from './playBilling';
 import { FULL_UNLOCK_PRODUCT_ID, type Billing, type Ownership } from './types';
 
 type ResponseCodeName = keyof typeof PlayResponseCode;
-
-const TIMEOUT_MILLISECONDS = 15_000;
-const HOUR_MILLISECONDS = 3_600_000;
-const UNSETTLED_PROMISE = new Promise<never>(() => undefined);
 
 const PURCHASE: PlayPurchase = {
   productIds: [FULL_UNLOCK_PRODUCT_ID],
@@ -62,9 +64,7 @@ function mockSheetResult(result: PlayPurchasesResult): void {
 }
 
 function mockLateQueryResult(result: PlayPurchasesResult): void {
-  nativeModule.queryPurchases.mockReturnValue(
-    new Promise((resolve) => setTimeout(() => resolve(result), TIMEOUT_MILLISECONDS + 1)),
-  );
+  nativeModule.queryPurchases.mockReturnValue(delayResult(result, TIMEOUT_MILLISECONDS + 1));
 }
 
 async function advanceToTimeout<Result>(request: Promise<Result>): Promise<Result> {

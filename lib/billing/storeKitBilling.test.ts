@@ -3,13 +3,15 @@ import type {
   StoreKitPurchaseResult,
   StoreKitTransaction,
 } from '@/modules/store-billing/storeKitTypes';
+import {
+  delayResult,
+  HOUR_MILLISECONDS,
+  TIMEOUT_MILLISECONDS,
+  UNSETTLED_PROMISE,
+} from '@/test/billingTimers';
 
 import { createStoreKitBilling } from './storeKitBilling';
 import { FULL_UNLOCK_PRODUCT_ID, type Billing, type BuyResult, type Ownership } from './types';
-
-const TIMEOUT_MILLISECONDS = 15_000;
-const HOUR_MILLISECONDS = 3_600_000;
-const UNSETTLED_PROMISE = new Promise<never>(() => undefined);
 
 const VERIFIED: StoreKitTransaction = {
   transactionId: '1',
@@ -29,10 +31,6 @@ let ownershipEvents: Ownership[];
 async function emitTransactionUpdated(transaction: StoreKitTransaction): Promise<void> {
   nativeModule.addListener.mock.calls.forEach(([, listener]) => listener(transaction));
   await jest.runAllTimersAsync();
-}
-
-function delayResult<Result>(result: Result, delayMilliseconds: number): Promise<Result> {
-  return new Promise((resolve) => setTimeout(() => resolve(result), delayMilliseconds));
 }
 
 beforeEach(() => {

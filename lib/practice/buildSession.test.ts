@@ -33,8 +33,15 @@ function buildPlan(overrides: ProfileOverrides, source: SessionSource = DAILY, s
   });
 }
 
+function sampleSessions(sessionCount: number, overrides: ProfileOverrides, source?: SessionSource) {
+  return Array.from(
+    { length: sessionCount },
+    (_, seed) => buildPlan(overrides, source, seed).items,
+  );
+}
+
 function sampleDailyItems(overrides: ProfileOverrides) {
-  return Array.from({ length: 300 }, (_, seed) => buildPlan(overrides, DAILY, seed).items).flat();
+  return sampleSessions(300, overrides).flat();
 }
 
 function getLevels(overrides: ProfileOverrides) {
@@ -97,9 +104,8 @@ describe('fill', () => {
   });
 
   test('includes every skill in a first session', () => {
-    const skillCounts = Array.from(
-      { length: 50 },
-      (_, seed) => new Set(buildPlan({}, DAILY, seed).items.map(({ skill }) => skill)).size,
+    const skillCounts = sampleSessions(50, {}).map(
+      (items) => new Set(items.map(({ skill }) => skill)).size,
     );
     expect(Math.min(...skillCounts)).toBe(SKILLS.length);
   });
@@ -113,9 +119,8 @@ describe('fill', () => {
 
   test('adds at most one safety item', () => {
     const source = { type: 'skill', skill: 'pressure', level: 1 } as const;
-    const safetyCounts = Array.from(
-      { length: 50 },
-      (_, seed) => buildPlan({}, source, seed).items.filter(isSafetyItem).length,
+    const safetyCounts = sampleSessions(50, {}, source).map(
+      (items) => items.filter(isSafetyItem).length,
     );
     expect(Math.max(...safetyCounts)).toBe(1);
   });
@@ -127,8 +132,8 @@ describe('fill', () => {
   });
 
   test('has no plot device twice in a first session', () => {
-    const repeatCounts = Array.from({ length: 50 }, (_, seed) => {
-      const deviceIds = buildPlan({}, DAILY, seed).items.flatMap((item) => item.plotDeviceIds);
+    const repeatCounts = sampleSessions(50, {}).map((items) => {
+      const deviceIds = items.flatMap((item) => item.plotDeviceIds);
       return deviceIds.length - new Set(deviceIds).size;
     });
     expect(Math.max(...repeatCounts)).toBe(0);
