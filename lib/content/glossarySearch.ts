@@ -56,11 +56,13 @@ function getQueryWords(query: string): string[] {
 export function createGlossarySearch(
   catalog: Pick<Catalog, 'glossaryEntries' | 'getItemsForCue'>,
 ): GlossarySearch {
-  const indexedEntries = catalog.glossaryEntries
-    .map((entry) => indexEntry(entry, catalog.getItemsForCue(entry.id)))
-    .sort((first, second) => (first.termText < second.termText ? -1 : 1));
+  // Built on the first search, because the Library opens on Paths.
+  let indexedEntries: IndexedEntry[] | undefined;
 
   return (query, skill) => {
+    indexedEntries ??= catalog.glossaryEntries
+      .map((entry) => indexEntry(entry, catalog.getItemsForCue(entry.id)))
+      .sort((first, second) => (first.termText < second.termText ? -1 : 1));
     const queryWords = getQueryWords(query);
     const queryText = queryWords.join('');
     const wholeWordText = `${queryText} `;
