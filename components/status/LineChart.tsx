@@ -7,6 +7,7 @@ import type { ColorToken } from '../theme/colors';
 import { useColors } from '../theme/ThemeScope';
 import { useLayout } from '../theme/useLayout';
 
+export const MIN_CHART_POINT_COUNT = 2;
 const PLOT_HEIGHT = 120;
 const PLOT_PADDING = 8;
 
@@ -72,7 +73,8 @@ function Plot({ points, hue }: Omit<LineChartProps, 'band'>): ReactNode {
 export function LineChart({ points, hue, band }: LineChartProps): ReactNode {
   const { isLargeText } = useLayout();
   const description = points.map((point) => point.description).join('\n');
-  if (isLargeText || points.length < 2) return <Text color="textSecondary">{description}</Text>;
+  if (isLargeText || points.length < MIN_CHART_POINT_COUNT)
+    return <Text color="textSecondary">{description}</Text>;
 
   return (
     <View accessible role="img" aria-label={description} className="gap-1">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/layout/Card';
-import { LineChart } from '@/components/status/LineChart';
+import { LineChart, MIN_CHART_POINT_COUNT } from '@/components/status/LineChart';
 import { Overline } from '@/components/text/Overline';
 import { Text } from '@/components/text/Text';
 import { formatCount, formatDate } from '@/lib/format';
@@ -39,7 +39,7 @@ export function WeeklyCharts({ weeks }: { weeks: readonly WeekSummary[] }): Reac
       <Card className="gap-3 p-4">
         <Overline label="Week by week" />
         <LineChart points={balancePoints} hue="info" band={BALANCED_BAND} />
-        {balancePoints.length < 2 && (
+        {balancePoints.length < MIN_CHART_POINT_COUNT && (
           <Text variant="caption" color="textMuted">
             A chart appears here after another week of practice.
           </Text>

@@ -32,11 +32,12 @@ export function getReadinessLabel(progress: SkillProgress): string | undefined {
 /** Returns the text for the unmet level-up condition. */
 export function getLevelHint(progress: SkillProgress, profile: Profile, today: LocalDate): string {
   const { fullUnlock } = profile.entitlement;
-  if (qualifiesForLevelUp(progress)) {
+  const readinessLabel = getReadinessLabel(progress);
+  if (readinessLabel) {
     const condition = fullUnlock
       ? 'It opens when you finish a session, one level a day at most.'
       : PURCHASE_HINT;
-    return `${getReadinessLabel(progress)}.\n${condition}`;
+    return `${readinessLabel}.\n${condition}`;
   }
   if (progress.level === MAX_LEVEL) {
     return fullUnlock ? 'This is the top level. Replay any level you like.' : PURCHASE_HINT;
