@@ -65,6 +65,10 @@ function getWrinkleStrength(id: string): number {
   return id.includes('Female') ? 0.75 : 1;
 }
 
+export function hasShawlFringe(id: string): boolean {
+  return id === 'Female_Adult_06';
+}
+
 export function getPersonTraits(id: string): PersonTraits {
   return {
     idleClipName: id.includes('Female') ? 'f_idle_neutral_01' : 'm_idle_neutral_01',

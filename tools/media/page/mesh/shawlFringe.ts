@@ -4,7 +4,6 @@ import type { Vector3 } from 'three';
 import type { ControlMesh } from './controlMesh';
 import { getElement } from '../../../common/lookup';
 
-export const SHAWL_PERSON_ID = 'Female_Adult_06';
 const EYELASH_MAX_DISTANCE_CM = 10;
 
 /** Moves the 'opacity' triangles that are not eyelashes to the 'shawlFringe' part. */
