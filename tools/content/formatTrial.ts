@@ -25,7 +25,7 @@ function formatInstructions(audience: LearnerAudience, dayCount: number): string
   ].join('\n\n');
 }
 
-/** Returns the notes that the feedback panel shows with the default Calm feedback setting. */
+/** Returns the notes that Calm feedback shows, except the best option's note for a missed pair. */
 function formatNotes(item: ScoredItem, chosenOption: Option): string[] {
   const chosenLine = `**You chose:** ${chosenOption.text} | ${chosenOption.note}`;
   if (chosenOption.credit < 1) return [chosenLine, `**Best:** ${getBestOption(item).text}`];
