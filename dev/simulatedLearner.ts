@@ -37,10 +37,10 @@ export function createSeededUuid(random: RandomSource): string {
 
 /** Only some items offer credit 0.5, so they must give it more often to reach the overall share. */
 function getPartialCreditRate({ scoredItems }: Catalog): number {
-  const offeringItems = scoredItems.filter(({ options }) =>
+  const partialCreditItems = scoredItems.filter(({ options }) =>
     options.some(({ credit }) => credit === 0.5),
   );
-  return (PARTIAL_CREDIT_SHARE_OF_ERRORS * scoredItems.length) / offeringItems.length;
+  return (PARTIAL_CREDIT_SHARE_OF_ERRORS * scoredItems.length) / partialCreditItems.length;
 }
 
 /** Takes the other error credit when the item has no option with the drawn one. */

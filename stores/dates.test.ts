@@ -78,7 +78,7 @@ describe('when the local date goes back a day after a level-up', () => {
 describe.each([
   ['2027-11-07', '2027-11-08'],
   ['2027-04-04', '2027-04-05'],
-])('on the long day %s', (date, nextDate) => {
+])('when daylight saving time ends on %s', (date, nextDate) => {
   test('sessions at 00:10 and 23:50 raise the streak once', async () => {
     const { stores } = await finishSessionsAt([`${date}T00:10`, `${date}T23:50`]);
     expect(getProfile(stores).settings).toMatchObject({ streakDays: 1, lastPracticeDate: date });
@@ -94,7 +94,7 @@ test.each([
   ['2027-03-14T00:30', '2027-03-15T00:10'],
   ['2027-10-03T00:30', '2027-10-04T00:10'],
 ])(
-  'sessions at %s and %s, across a short day, each raise the streak',
+  'sessions at %s and %s, across the start of daylight saving time, each raise the streak',
   async (firstTime, secondTime) => {
     const { stores } = await finishSessionsAt([firstTime, secondTime]);
     expect(getProfile(stores).settings.streakDays).toBe(2);

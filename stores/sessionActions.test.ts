@@ -80,18 +80,18 @@ test('the level-up check waits for a write in progress', async () => {
 });
 
 describe('with showXpStreak off', () => {
-  async function completeHiddenSession() {
+  async function completeSessionWithXpHidden() {
     const stores = await launchStores(createTestDevice({ settings: { showXpStreak: false } }));
     await completeSession(stores);
     return getProfile(stores);
   }
 
   test('XP is still counted', async () => {
-    expect(getTotalXp((await completeHiddenSession()).skillProgress)).toBe(80);
+    expect(getTotalXp((await completeSessionWithXpHidden()).skillProgress)).toBe(80);
   });
 
   test('the streak is still counted', async () => {
-    expect((await completeHiddenSession()).settings.streakDays).toBe(1);
+    expect((await completeSessionWithXpHidden()).settings.streakDays).toBe(1);
   });
 });
 

@@ -56,7 +56,7 @@ test('names the credit when XP is hidden', async () => {
   expect(screen.getByText('Half credit')).toBeOnTheScreen();
 });
 
-test('expands to the whole moment with its question', async () => {
+test('expands to the full item with its prompt', async () => {
   await showFeedback(1);
   await pressControl(/^Show all/);
   expect(screen.getByText(item.prompt)).toBeOnTheScreen();

@@ -5,16 +5,16 @@ import { createSchedule } from '@/test/factories';
 import { getReadableText } from '@/test/hostTree';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
-const findError = (item, errorType) =>
+const findErrorOption = (item, errorType) =>
   item.options.find((option) => option.errorType === errorType);
 const itemsWithBothErrorTypes = bundledCatalog.scoredItems.filter(
-  (item) => findError(item, 'falsePositive') && findError(item, 'falseNegative'),
+  (item) => findErrorOption(item, 'falsePositive') && findErrorOption(item, 'falseNegative'),
 );
 
 function createErrorSchedules(errorType, count) {
   return itemsWithBothErrorTypes.slice(0, count).map((item, index) =>
     createSchedule(item, {
-      firstOptionId: findError(item, errorType).id,
+      firstOptionId: findErrorOption(item, errorType).id,
       firstAnswerDate: index < 40 ? '2027-01-01' : '2027-01-08',
     }),
   );
@@ -47,7 +47,7 @@ test('uses only the latest 160 first answers', async () => {
   expect(screen.getByText(/^You saw a meaning that wasn’t there 0 of/)).toBeOnTheScreen();
 });
 
-test('says how many answers are missing and claims nothing', async () => {
+test('shows the missing answer count and no tendency', async () => {
   await renderInsights({ reviewSchedules: falsePositiveSchedules.slice(12) });
   expect(screen.getByText(/^Answer 12 more new moments/)).toBeOnTheScreen();
   expect(screen.queryByText(/You tend to/)).toBeNull();

@@ -38,7 +38,7 @@ test('starts the next item with nothing selected', async () => {
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });
 
-test('keeps the feedback when the same spot is tapped 100 ms after Submit', async () => {
+test('keeps the feedback when Next is pressed 100 ms after Submit', async () => {
   await selectCredit(await renderSession(items), 1);
   fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
   await advanceTime(100);

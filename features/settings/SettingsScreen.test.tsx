@@ -39,7 +39,7 @@ test.each([
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
-test('brings excluded items back', async () => {
+test('restores excluded items', async () => {
   await renderSettings({ excludedItemIds: ['tone-0001', 'tone-0002'] });
   expect(screen.getByText('2 hidden')).toBeOnTheScreen();
   await pressControl(/^Bring back/);

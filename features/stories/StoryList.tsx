@@ -12,7 +12,7 @@ import { StoryCard } from './StoryCard';
 export function StoryList({ header }: { header: ReactNode }): ReactNode {
   const audience = useLearnerAudience();
   const { profileStore } = useStores();
-  // The order is fixed on focus, so that a bookmarked row does not move from under the finger.
+  // The order is fixed on focus, so that toggling a bookmark does not reorder the visible rows.
   const [bookmarks, setBookmarks] = useState(profileStore.getState().storyBookmarks);
   useFocusEffect(
     useCallback(() => setBookmarks(profileStore.getState().storyBookmarks), [profileStore]),

@@ -39,7 +39,7 @@ test('tells a free learner who qualifies that they are ready', async () => {
 });
 
 describe('the rating request', () => {
-  test('comes after leaving the Summary of a level-up', async () => {
+  test('is sent after leaving the Summary of a level-up', async () => {
     await showSummary({ skillProgress, entitlement: PURCHASED });
     expect(requestReview).not.toHaveBeenCalled();
     await pressControl('Back to Today');
@@ -52,7 +52,7 @@ describe('the rating request', () => {
       'a second time',
       { skillProgress, entitlement: PURCHASED, settings: { hasRequestedRating: true } },
     ],
-  ])('does not come %s', async (_, profile) => {
+  ])('is not sent %s', async (_, profile) => {
     await showSummary(profile);
     await pressControl('Back to Today');
     expect(requestReview).not.toHaveBeenCalled();

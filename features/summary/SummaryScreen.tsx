@@ -53,10 +53,10 @@ export function SummaryScreen({ session, runThrottledAction }: SummaryScreenProp
   });
   const totalCredit = sumValues(results.map(({ credit }) => credit));
   const { source } = session;
-  const exit = getExitAction(source);
+  const exitAction = getExitAction(source);
   const footer = (
     <>
-      <Button label={exit.label} onPress={() => runThrottledAction(exit.navigate)} />
+      <Button label={exitAction.label} onPress={() => runThrottledAction(exitAction.navigate)} />
       {source.type === 'skill' && (
         <Button
           variant="text"

@@ -31,7 +31,7 @@ describe('two items that share two plot devices', () => {
   });
   const second = createItem({ id: 'second', plotDeviceIds: ['says-fine', 'result-arrives'] });
 
-  test('are rejected when one learner meets both at one level', () => {
+  test('are rejected for overlapping audiences at one level', () => {
     expect(checkRepeatedPlots(createItemBank(first, second))).toMatchObject([
       { ids: ['first', 'second'] },
     ]);

@@ -7,7 +7,7 @@ const LIGHT_WRAP_BLUR_CM = 0.5;
 const MIN_OUTLINE_BLUR_PIXELS = 0.85;
 const LIGHT_WRAP_OPACITY = 0.22;
 /** Wide blurs are computed at this fraction of the image size. */
-const REDUCED_SCALE = 0.25;
+const LIGHT_WRAP_RESOLUTION_SCALE = 0.25;
 
 function createBlurredCopy(
   source: OffscreenCanvas,
@@ -49,14 +49,18 @@ function createLightWrap(
   foreground: OffscreenCanvas,
   pixelsPerCm: number,
 ): OffscreenCanvas {
-  const mask = createBlurredCopy(foreground, LIGHT_WRAP_BLUR_CM * pixelsPerCm, REDUCED_SCALE);
+  const mask = createBlurredCopy(
+    foreground,
+    LIGHT_WRAP_BLUR_CM * pixelsPerCm,
+    LIGHT_WRAP_RESOLUTION_SCALE,
+  );
   const context = createCanvasContext(mask.width, mask.height);
   drawLayer(context, background);
   drawLayer(context, mask, 'destination-out');
   return context.canvas;
 }
 
-/** Cross-fades to a blurred copy near the outline. A sharp outline looks cut out. */
+/** Feathers the alpha edge of `foreground` by cross-fading to a blurred copy. */
 function blurOutline(foreground: OffscreenCanvasRenderingContext2D, pixelsPerCm: number): void {
   const blurPixels = Math.max(OUTLINE_BLUR_CM * pixelsPerCm, MIN_OUTLINE_BLUR_PIXELS);
   const blurred = createBlurredCopy(foreground.canvas, blurPixels, 1);

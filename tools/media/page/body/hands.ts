@@ -36,16 +36,16 @@ function getSegmentEnd(segment: Object3D): Vector3 {
   return segment.localToWorld(new Vector3(lengthCm, 0, 0));
 }
 
-/** Flexes all joints together. A segment that touches `obstacle` stops the joints that move it. */
+/** Flexes all joints together. A segment that touches `collider` stops the joints that move it. */
 function curlFinger(
   segments: Object3D[],
   curlDegrees: FingerCurl,
-  obstacle?: DistanceFunction,
+  collider?: DistanceFunction,
 ): void {
   let firstFreeIndex = 0;
   for (let step = 1; step <= CURL_STEP_COUNT; step++) {
-    const contactIndex = obstacle
-      ? segments.findLastIndex((segment) => obstacle(getSegmentEnd(segment)) < FINGER_RADIUS_CM)
+    const contactIndex = collider
+      ? segments.findLastIndex((segment) => collider(getSegmentEnd(segment)) < FINGER_RADIUS_CM)
       : -1;
     firstFreeIndex = Math.max(firstFreeIndex, contactIndex + 1);
     for (const [index, segment] of segments.entries()) {
@@ -55,12 +55,12 @@ function curlFinger(
   }
 }
 
-/** `obstacle` takes world positions. */
+/** `collider` takes world positions. */
 export function applyHandShape(
   rig: Rig,
   side: Side,
   shape: HandShape,
-  obstacle?: DistanceFunction,
+  collider?: DistanceFunction,
 ): void {
   const thumbSign = -SIDE_SIGNS[side];
   shape.curlDegrees.forEach((curlDegrees, fingerIndex) => {
@@ -70,7 +70,7 @@ export function applyHandShape(
     for (const segment of segments) segment.rotation.set(0, 0, 0, 'XYZ');
     // ZYX spreads before it flexes, so that flexed fingers stay together.
     rig.getJoint(fingerName).bone.rotation.set(0, MathUtils.degToRad(spreadDegrees), 0, 'ZYX');
-    curlFinger(segments, curlDegrees, obstacle);
+    curlFinger(segments, curlDegrees, collider);
   });
 
   const handRotation = rig.getRotation(`${side}_Hand`);

@@ -1,4 +1,4 @@
-// A frizzy outline for hair that is painted on the scalp, which otherwise looks like a helmet.
+// Adds a noise-masked outline to the smooth silhouette of hair that is in the head texture.
 // It is an inverted hull: the back faces of an inflated head, visible only around the silhouette.
 import { BackSide, MeshBasicMaterial, type Matrix4, type Texture } from 'three';
 

@@ -66,7 +66,7 @@ function createSlab(
 }
 
 /** Returns a copy of `decal` for the top face and for the bottom face of a slab. */
-function placeOnBothFaces(decal: Mesh, slabHeightCm: number): Group {
+function createDecalPair(decal: Mesh, slabHeightCm: number): Group {
   const top = new Group().add(decal.clone()).translateY(slabHeightCm + DECAL_GAP_CM);
   const bottom = new Group().add(decal.clone()).translateY(-DECAL_GAP_CM);
   return new Group().add(top.rotateX(-Math.PI / 2), bottom.rotateX(Math.PI / 2));
@@ -116,7 +116,7 @@ export function createNotebook(): Group {
   const [, height, depth] = SLAB_SIZES_CM.notebook;
   const spine = createSlab(NOTEBOOK_SPINE_COLOR, [2.2, height + 0.2, depth + 0.1], [-7.6, -0.1, 0]);
   const strap = createSlab('#1d2c30', [0.8, height + 0.2, depth + 0.2], [6.4, -0.1, 0], 0.1);
-  const labels = placeOnBothFaces(createDecal(8, 4.2, drawNotebookLabel), height);
+  const labels = createDecalPair(createDecal(8, 4.2, drawNotebookLabel), height);
   return new Group().add(createBook(NOTEBOOK_COLOR, SLAB_SIZES_CM.notebook), spine, strap, labels);
 }
 
@@ -133,13 +133,13 @@ export function createOpenNotebook(): Group {
 
 export function createCard(): Group {
   const [width, height, depth] = SLAB_SIZES_CM.card;
-  const faces = placeOnBothFaces(createDecal(width, depth, drawCardFace), height);
+  const faces = createDecalPair(createDecal(width, depth, drawCardFace), height);
   return new Group().add(createSlab('#2a6fc4', SLAB_SIZES_CM.card), faces);
 }
 
 export function createTicket(): Group {
   const [width, height, depth] = SLAB_SIZES_CM.ticket;
-  const faces = placeOnBothFaces(createDecal(width, depth, drawTicketFace), height);
+  const faces = createDecalPair(createDecal(width, depth, drawTicketFace), height);
   return new Group().add(createSlab(PAPER_COLOR, SLAB_SIZES_CM.ticket), faces);
 }
 
@@ -149,7 +149,7 @@ export function createPassport(): Group {
   const cover = createDecal(depth, width, drawPassportCover).rotateZ(-Math.PI / 2);
   return new Group().add(
     createBook('#6b1f31', SLAB_SIZES_CM.passport),
-    placeOnBothFaces(cover, height),
+    createDecalPair(cover, height),
   );
 }
 
